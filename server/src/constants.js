@@ -1,0 +1,51 @@
+export const ROLES = ['owner', 'principal', 'staff'];
+export const STAFF_ROLES = ['owner', 'staff'];
+export const PRINCIPAL_ROLES = ['owner', 'principal'];
+
+export const CRM_SYSTEMS = ['ngp8', 'ngp7', 'campaigndeputy'];
+export const OPT_OUT_SOURCES = ['stop', 'staff', 'import'];
+export const SESSION_STATUSES = ['scheduled', 'active', 'done', 'cancelled'];
+export const CALL_PRIORITIES = ['high', 'normal', 'low'];
+export const CALL_SOURCES = ['manual', 'csv', 'extension'];
+export const CALL_STATUSES = ['pending', 'in_progress', 'completed', 'skipped', 'voicemail_left', 'failed'];
+export const OUTCOMES = [
+  'pledged',
+  'declined',
+  'callback',
+  'no_answer',
+  'voicemail',
+  'wrong_number',
+  'refused',
+];
+
+/** `app`: through the telephony adapter. `device`: the phone's own dialer. `logged`: no call was placed. */
+export const ATTEMPT_CHANNELS = ['app', 'device', 'logged'];
+export const ATTEMPT_STATES = ['connecting', 'ringing', 'connected', 'ended', 'failed'];
+export const END_REASONS = [
+  'caller_hangup',
+  'contact_hangup',
+  'no_answer',
+  'busy',
+  'invalid_number',
+  'error',
+];
+
+/** Published as `info.x-limits` in the OpenAPI document, from which the app's copy is generated. */
+export const LIMITS = {
+  maxAmountCents: 10_000_000,
+  maxNoAnswerCount: 3,
+  callingHoursStart: 8,
+  callingHoursEnd: 21,
+  maxPageSize: 500,
+  maxBulkCallCount: 5000,
+  maxContactIdCount: 50,
+  maxImportRowCount: 5000,
+  maxImportByteCount: 5 * 1024 * 1024,
+  maxJsonByteCount: 512 * 1024,
+  maxNameLength: 100,
+  maxDetailLength: 200,
+  maxEmailLength: 254,
+  maxNotesLength: 10_000,
+  maxPhoneCount: 12,
+  maxPhoneLabelLength: 40,
+};

@@ -1,0 +1,36 @@
+import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { systemClock } from './adapters/systemClock.js';
+import { readConfig } from './config.js';
+import { createApp } from './createApp.js';
+import { createDatabase } from './db/database.js';
+import { migrateDatabase } from './db/migrateDatabase.js';
+import { createLogger } from './logger.js';
+import { startServer } from './startServer.js';
+
+async function runServer() {
+  const config = readConfig(process.env);
+  const logger = createLogger({ level: config.logLevel });
+  const database = createDatabase({ databaseUrl: config.databaseUrl, logger });
+  await database.$client.query('select 1').catch((error) => {
+    throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`);
+  });
+  await migrateDatabase({ database, logger });
+
+  const adapters = { clock: systemClock, mailer: createSmtpMailer(config), telephony: null };
+  const server = await startServer(createApp({ config, database, adapters, logger }));
+  logger.info({ host: config.host, port: server.port }, 'server is listening');
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, async () => {
+      await server.stop();
+      await database.$client.end();
+    });
+  }
+}
+
+try {
+  await runServer();
+} catch (error) {
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}

@@ -1,0 +1,110 @@
+import { z } from '@hono/zod-openapi';
+import { ATTEMPT_CHANNELS, ATTEMPT_STATES, END_REASONS, OUTCOMES } from '../../constants.js';
+import {
+  AmountCentsSchema,
+  createPageSchema,
+  DateInputSchema,
+  DateSchema,
+  IdSchema,
+  NotesSchema,
+  TimestampInputSchema,
+  TimestampSchema,
+} from '../../http/schemas.js';
+import { CallSchema } from '../calls/schemas.js';
+
+const MAX_DURATION_SEC = 24 * 60 * 60;
+const MAX_REVISION = 1000;
+
+const E164Schema = z.string().regex(/^\+\d{4,17}$/);
+
+export const AttemptSchema = z
+  .object({
+    id: IdSchema,
+    campaignId: IdSchema,
+    callId: IdSchema,
+    contactId: IdSchema,
+    sessionId: IdSchema.nullable(),
+    principalId: IdSchema.nullable(),
+    callerId: IdSchema.nullable().describe('The user who dialed or logged the call'),
+    callerName: z.string().nullable(),
+    channel: z.enum(ATTEMPT_CHANNELS),
+    e164: z.string().nullable(),
+    state: z.enum(ATTEMPT_STATES),
+    endReason: z.enum(END_REASONS).nullable(),
+    isMachineDetected: z.boolean(),
+    startedAt: TimestampSchema,
+    connectedAt: TimestampSchema.nullable(),
+    endedAt: TimestampSchema.nullable(),
+    durationSec: z.int(),
+    outcome: z.enum(OUTCOMES).nullable(),
+    pledgeId: IdSchema.nullable(),
+    pledgeCents: z.int().nullable(),
+    pledgeDate: DateSchema.nullable(),
+    isPaid: z.boolean(),
+    callbackAt: TimestampSchema.nullable(),
+    notes: z.string(),
+    revision: z.int().describe('0 until a result is saved'),
+  })
+  .openapi('Attempt');
+
+export const AttemptPageSchema = createPageSchema('AttemptPage', AttemptSchema);
+
+export const DialInputSchema = z
+  .object({
+    attemptId: IdSchema.optional().describe('Makes the request idempotent'),
+    e164: E164Schema.optional().describe("Default: the contact's first number that is not flagged as wrong"),
+    channel: z.enum(['app', 'device']).default('app'),
+    isOutsideHoursConfirmed: z.boolean().default(false),
+  })
+  .openapi('DialInput');
+
+export const DialSchema = z
+  .object({
+    attempt: AttemptSchema,
+    audio: z
+      .record(z.string(), z.unknown())
+      .nullable()
+      .describe("Passed unchanged to the app's audio adapter"),
+  })
+  .openapi('Dial');
+
+export const ResultInputSchema = z
+  .object({
+    callId: IdSchema,
+    outcome: z.enum(OUTCOMES),
+    revision: z.int().min(1).max(MAX_REVISION).default(1),
+    pledgeCents: AmountCentsSchema.nullish().describe("With `pledgeId`, the pledge's new total"),
+    pledgeDate: DateInputSchema.nullish().describe(
+      'When the donor expects to pay. Default: the day of the call',
+    ),
+    pledgeId: IdSchema.nullish().describe('An open pledge to update instead of creating one'),
+    isPaid: z.boolean().default(false).describe('The donor gave on the call'),
+    callbackAt: TimestampInputSchema.nullish(),
+    notes: NotesSchema.optional().describe('If omitted, the stored notes are kept'),
+    startedAt: TimestampInputSchema.optional().describe('For a call that was not dialed. Default: now'),
+    durationSec: z
+      .int()
+      .min(0)
+      .max(MAX_DURATION_SEC)
+      .optional()
+      .describe('For a call on the `device` or `logged` channel'),
+    e164: E164Schema.nullish().describe('For a call that was not dialed'),
+  })
+  .refine(({ outcome, pledgeCents }) => outcome !== 'pledged' || pledgeCents, {
+    path: ['pledgeCents'],
+    message: 'required for the outcome pledged',
+    params: { fieldCode: 'required' },
+  })
+  .refine(({ outcome, callbackAt }) => outcome !== 'callback' || callbackAt, {
+    path: ['callbackAt'],
+    message: 'required for the outcome callback',
+    params: { fieldCode: 'required' },
+  })
+  .openapi('ResultInput');
+
+export const SavedResultSchema = z
+  .object({
+    attempt: AttemptSchema,
+    call: z.union([CallSchema, z.null()]).describe('null if the call was deleted or reassigned'),
+  })
+  .openapi('SavedResult');

@@ -1,0 +1,39 @@
+import { queryRows, runTransaction } from '../../db/database.js';
+import { ApiError } from '../../http/errors.js';
+import { publishListChange } from '../live/events.js';
+import { requireSession } from '../sessions/queries.js';
+
+/**
+ * Appends `callIds`, in that order, to `session`, or removes them from their session if it is null.
+ * Outside a session, a call keeps its principal only if it is a callback or that principal moved it.
+ * Returns the ids of the previous and the new principals.
+ */
+export async function assignCalls(transaction, { campaign, principalScopeId }, callIds, session) {
+  const uniqueCallIds = [...new Set(callIds)];
+  const rows = await queryRows(
+    transaction,
+    `update calls set
+       session_id = $4, position = selected.position, updated_at = now(),
+       principal_id = case
+         when $4::uuid is not null then $5
+         when callback_at is not null then principal_id
+         else $1 end,
+       former_principal_ids = array_remove(array_remove(former_principal_ids, principal_id) || principal_id, null)
+     from (select id, nextval('call_positions') as position from unnest($3::uuid[]) id) selected
+     where calls.id = selected.id and campaign_id = $2 and ($1::uuid is null or principal_id = $1)
+     returning former_principal_ids || principal_id as "principalIds"`,
+    [principalScopeId, campaign.id, uniqueCallIds, session?.id, session?.principalId],
+  );
+  if (rows.length < uniqueCallIds.length) {
+    throw new ApiError(404, 'not_found', `${uniqueCallIds.length - rows.length} of callIds were not found`);
+  }
+  return rows.flatMap((row) => row.principalIds);
+}
+
+export async function moveCallsToSession(context, { callIds, sessionId }) {
+  const principalIds = await runTransaction(context.database, async (transaction) => {
+    const session = sessionId ? await requireSession(transaction, context, sessionId) : null;
+    return assignCalls(transaction, context, callIds, session);
+  });
+  publishListChange(context, context.campaign.id, principalIds);
+}

@@ -1,0 +1,70 @@
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+import { queryRows } from '../../db/database.js';
+
+const CHANNEL_NAME = 'live_events';
+const RECONNECT_DELAY_MS = 1000;
+
+/**
+ * Distributes events to every server process through LISTEN/NOTIFY.
+ * Emits `event` for each one, and `resync` after a reconnect, when events may have been missed.
+ */
+export function createLiveEvents({ database, logger }) {
+  const emitter = new EventEmitter();
+  let pendingPayloads = [];
+  let flushPromise = null;
+  let listenerClient = null;
+  let reconnectTimer = null;
+
+  // NOTIFY holds a cluster-wide lock during commit, so events are sent in batches after their transactions.
+  async function flushPayloads() {
+    while (pendingPayloads.length > 0) {
+      const payloads = pendingPayloads;
+      pendingPayloads = [];
+      await queryRows(database, 'select pg_notify($1, payload) from unnest($2::text[]) payload', [
+        CHANNEL_NAME,
+        payloads,
+      ]).catch((error) => logger.warn({ error }, 'publishing live events failed'));
+    }
+    flushPromise = null;
+  }
+
+  function scheduleReconnect(client) {
+    if (listenerClient !== client) return;
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(() => {
+      connectListener().then(
+        () => emitter.emit('resync'),
+        (error) => logger.warn({ error }, 'live event listener could not reconnect'),
+      );
+    }, RECONNECT_DELAY_MS);
+  }
+
+  async function connectListener() {
+    const client = new pg.Client(database.$client.options);
+    listenerClient = client;
+    client.on('notification', ({ payload }) => emitter.emit('event', JSON.parse(payload)));
+    client.on('error', (error) => logger.warn({ error }, 'live event listener failed'));
+    client.on('end', () => scheduleReconnect(client));
+    await client.connect();
+    await client.query(`listen ${CHANNEL_NAME}`);
+  }
+
+  return {
+    start: connectListener,
+    on: (eventName, listener) => emitter.on(eventName, listener),
+
+    /** Call after the transaction that made the change has committed. */
+    publish(event) {
+      pendingPayloads.push(JSON.stringify(event));
+      flushPromise ??= flushPayloads();
+    },
+
+    async stop() {
+      const client = listenerClient;
+      listenerClient = null;
+      clearTimeout(reconnectTimer);
+      await Promise.all([flushPromise, client?.end()]);
+    },
+  };
+}

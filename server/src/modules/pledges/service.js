@@ -1,0 +1,56 @@
+import { queryRow, queryRows } from '../../db/database.js';
+import { createFieldError } from '../../http/errors.js';
+
+/**
+ * Returns the id of the pledge that a `pledged` result of `attempt` writes: `requestedId` to update an
+ * existing pledge, otherwise the attempt's id. A requested pledge that no longer exists is recreated.
+ */
+export async function resolvePledgeId(transaction, attempt, requestedId) {
+  const pledgeId = requestedId ?? attempt.id;
+  if (pledgeId === attempt.id) return pledgeId;
+  const origin = await queryRow(transaction, 'select contact_id from attempts where id = $1', [pledgeId]);
+  if (origin && origin.contact_id !== attempt.contactId) {
+    throw createFieldError('pledgeId', 'invalid', `pledge ${pledgeId} is not a pledge of this contact`);
+  }
+  return origin ? pledgeId : attempt.id;
+}
+
+/** The earliest attempt dates the pledge; the latest one sets its amount and due date. */
+const UPSERT_PLEDGE = `
+  insert into pledges (id, campaign_id, contact_id, session_id, principal_id, pledged_at, amount_cents, due_date)
+  select $1, earliest.campaign_id, earliest.contact_id, earliest.session_id, earliest.principal_id,
+    earliest.started_at, latest.pledge_cents, latest.pledge_date
+  from (select * from attempts where pledge_id = $1 order by started_at, id limit 1) earliest,
+    (select * from attempts where pledge_id = $1 order by started_at desc, id desc limit 1) latest
+  on conflict (id) do update set
+    session_id = excluded.session_id, principal_id = excluded.principal_id, pledged_at = excluded.pledged_at,
+    amount_cents = excluded.amount_cents, due_date = excluded.due_date
+  returning id`;
+
+/** Each attempt on which the donor gave pays the part of its pledge amount that was unpaid until then. */
+const INSERT_PAYMENTS = `
+  insert into payments (campaign_id, contact_id, pledge_id, principal_id, attempt_id, amount_cents, paid_on)
+  select campaign_id, contact_id, pledge_id, principal_id, id, balance_cents, (started_at at time zone $2)::date
+  from (
+    select *, pledge_cents - greatest(
+      max(pledge_cents) over (order by started_at, id rows between unbounded preceding and 1 preceding),
+      (select coalesce(sum(amount_cents), 0) from payments where pledge_id = $1)
+    ) as balance_cents
+    from attempts where pledge_id = $1 and is_paid
+  ) paid_attempt
+  where balance_cents > 0`;
+
+/**
+ * Derives the pledges `pledgeIds`, and their payments on calls, from the attempts that refer to them.
+ * The result does not depend on the order in which results were uploaded or corrected.
+ */
+export async function refreshPledges(transaction, pledgeIds, timeZone) {
+  await queryRows(transaction, 'delete from payments where pledge_id = any($1) and attempt_id is not null', [
+    pledgeIds,
+  ]);
+  for (const pledgeId of pledgeIds) {
+    const pledge = await queryRow(transaction, UPSERT_PLEDGE, [pledgeId]);
+    if (pledge) await queryRows(transaction, INSERT_PAYMENTS, [pledgeId, timeZone]);
+    else await queryRows(transaction, 'delete from pledges where id = $1', [pledgeId]);
+  }
+}

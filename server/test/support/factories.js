@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { authTokens, users } from '../../src/db/schema/accounts.js';
+import { campaigns, memberships } from '../../src/db/schema/campaigns.js';
+import { generateToken, hashText } from '../../src/utils/tokens.js';
+import { createHttpClient } from './httpClient.js';
+
+let phoneCount = 0;
+
+/** Returns a distinct number in area code 312 (Central time). */
+export function generatePhoneNumber() {
+  phoneCount += 1;
+  return `+1312555${String(phoneCount).padStart(4, '0')}`;
+}
+
+/** Returns the body of `response`. Throws if the request that arranges a test has failed. */
+export function requireSuccess({ status, body }) {
+  if (status >= 300) throw new Error(`expected a 2xx status, received ${status}: ${JSON.stringify(body)}`);
+  return body;
+}
+
+/** Returns a signed-in user: `{ id, email, token }` and the methods of `createHttpClient`. */
+export async function createUser(server, { displayName = 'Sam Rivera' } = {}) {
+  const [user] = await server.database
+    .insert(users)
+    .values({ email: `${randomUUID()}@example.com`, displayName, passwordHash: 'unset' })
+    .returning();
+  const token = generateToken();
+  await server.database.insert(authTokens).values({ tokenHash: hashText(token), userId: user.id });
+  return { id: user.id, email: user.email, token, ...createHttpClient(server.url, token) };
+}
+
+export async function createMember(server, campaign, role, userFields) {
+  const user = await createUser(server, userFields);
+  await server.database.insert(memberships).values({ campaignId: campaign.id, userId: user.id, role });
+  return { ...user, campaignId: campaign.id };
+}
+
+/** Returns `{ campaign, owner, principal, staff }` for a new campaign in Chicago with a verified caller ID. */
+export async function createTeam(server, campaignFields) {
+  const owner = await createUser(server, { displayName: 'Dana Whitmore' });
+  const [campaign] = await server.database
+    .insert(campaigns)
+    .values({
+      name: 'Alvarez for Senate',
+      timeZone: 'America/Chicago',
+      callerIdE164: generatePhoneNumber(),
+      callerIdVerified: true,
+      ownerId: owner.id,
+      ...campaignFields,
+    })
+    .returning();
+  await server.database
+    .insert(memberships)
+    .values({ campaignId: campaign.id, userId: owner.id, role: 'owner' });
+  return {
+    campaign,
+    owner: { ...owner, campaignId: campaign.id },
+    principal: await createMember(server, campaign, 'principal', { displayName: 'Elena Alvarez' }),
+    staff: await createMember(server, campaign, 'staff', { displayName: 'Jordan Lee' }),
+  };
+}
+
+/** Creates a session as `member`. By default it is active and belongs to the campaign's principal. */
+export async function createSession(member, fields) {
+  return requireSuccess(
+    await member.post(`/campaigns/${member.campaignId}/sessions`, { title: 'Call time', ...fields }),
+  );
+}
+
+/** Creates a call as `member`, with a new contact unless `fields.contactId` is given. */
+export async function createCall(member, { contact: contactFields, ...fields } = {}) {
+  const contact = fields.contactId
+    ? undefined
+    : {
+        firstName: 'Miriam',
+        lastName: 'Okafor',
+        phones: [{ e164: generatePhoneNumber() }],
+        ...contactFields,
+      };
+  return requireSuccess(await member.post(`/campaigns/${member.campaignId}/calls`, { contact, ...fields }));
+}
+
+/** Uploads a result for `call` as `member` and returns the response. */
+export function putResult(member, call, { attemptId = randomUUID(), ...fields }) {
+  return member.put(`/attempts/${attemptId}/result`, { callId: call.id, ...fields });
+}

@@ -1,0 +1,59 @@
+import { runOnce } from 'graphile-worker';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { createFakeClock } from '../../dev/clock.fake.js';
+import { createTemporaryDatabase } from '../../dev/databases.js';
+import { createFakeTelephony } from '../../dev/telephony.fake.js';
+import { createApp } from '../../src/createApp.js';
+import { createDatabase } from '../../src/db/database.js';
+import { createWorkerOptions } from '../../src/jobs/worker.js';
+import { createLogger } from '../../src/logger.js';
+import { tasks } from '../../src/modules/tasks.js';
+import { startServer } from '../../src/startServer.js';
+import { createHttpClient } from './httpClient.js';
+
+/** A Wednesday, 14:00 in Chicago: within calling hours from Hawaii to Eastern. */
+export const TEST_START_TIME = '2031-06-11T19:00:00.000Z';
+
+const TEST_CONFIG = { host: '127.0.0.1', port: 0, corsOrigins: [], trustedProxyCount: 0 };
+
+/**
+ * Starts a server on its own database for the calling test file. The returned object is filled in
+ * `beforeAll`. Jobs run only in `runDueJobs()`, and the clock is reset before each test.
+ */
+export function setUpTestServer({ config, adapters: adapterOverrides } = {}) {
+  const server = { sentEmails: [] };
+  let stopServer;
+
+  beforeAll(async () => {
+    const { databaseUrl, drop } = await createTemporaryDatabase({ templateName: inject('templateName') });
+    const logger = createLogger({ level: 'error' });
+    const database = createDatabase({ databaseUrl, logger });
+    const adapters = {
+      clock: createFakeClock({ database, logger }),
+      mailer: { send: async (message) => server.sentEmails.unshift(message) },
+      telephony: createFakeTelephony({ defaultScenario: 'manual' }),
+      ...adapterOverrides,
+    };
+    const { app, context } = createApp({ config: { ...TEST_CONFIG, ...config }, database, adapters, logger });
+    const { port, stop } = await startServer({ app, context }, { isWorkerEnabled: false });
+    const url = `http://127.0.0.1:${port}`;
+
+    Object.assign(server, adapters, {
+      url,
+      database,
+      databaseUrl,
+      context,
+      anonymous: createHttpClient(url),
+      runDueJobs: () => runOnce(createWorkerOptions(context, tasks)),
+    });
+    stopServer = async () => {
+      await stop();
+      await database.$client.end();
+      await drop();
+    };
+  });
+
+  beforeEach(() => server.clock.setTime(TEST_START_TIME));
+  afterAll(() => stopServer?.());
+  return server;
+}
