@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ROLES } from '../../constants.js';
 import { defineId, defineParentId, defineTimestamp } from '../columns.js';
-import { users } from './accounts.js';
+import { defineCodeColumns, users } from './accounts.js';
 
 export const membershipRole = pgEnum('membership_role', ROLES);
 export const membershipStatus = pgEnum('membership_status', ['invited', 'active']);
@@ -39,3 +39,10 @@ export const memberships = pgTable(
   },
   (table) => [primaryKey({ columns: [table.campaignId, table.userId] }), index().on(table.userId)],
 );
+
+/** The latest code call of a campaign. `e164` becomes its caller ID when the code is confirmed. */
+export const callerIdCodes = pgTable('caller_id_codes', {
+  campaignId: defineParentId(campaigns).primaryKey(),
+  e164: text('e164').notNull(),
+  ...defineCodeColumns(),
+});

@@ -1,0 +1,58 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { users } from '../../db/schema/accounts.js';
+import { campaigns, memberships } from '../../db/schema/campaigns.js';
+import { createNotFoundError } from '../../http/errors.js';
+import { createPage, decodeCursor } from '../../http/pagination.js';
+import { NameCursorSchema } from './schemas.js';
+
+const IS_ACTIVE_MEMBERSHIP = eq(memberships.status, 'active');
+
+/** Returns the condition for the rows after `cursor`, or undefined for the first page. */
+function buildCursorCondition(cursor, nameColumn, idColumn) {
+  const sortKey = decodeCursor(cursor, NameCursorSchema);
+  if (!sortKey) return undefined;
+  const [name, id] = sortKey;
+  return sql`(${nameColumn}, ${idColumn}) > (${name}, ${id})`;
+}
+
+function selectUserCampaigns({ database, user }, condition) {
+  return database
+    .select({
+      id: campaigns.id,
+      name: campaigns.name,
+      timeZone: campaigns.timeZone,
+      country: campaigns.country,
+      callerIdE164: campaigns.callerIdE164,
+      callerIdVerified: campaigns.callerIdVerified,
+      ownerId: campaigns.ownerId,
+      role: memberships.role,
+    })
+    .from(memberships)
+    .innerJoin(campaigns, eq(campaigns.id, memberships.campaignId))
+    .where(and(eq(memberships.userId, user.id), IS_ACTIVE_MEMBERSHIP, condition));
+}
+
+export async function listCampaigns(context, { limit, cursor }) {
+  const rows = await selectUserCampaigns(context, buildCursorCondition(cursor, campaigns.name, campaigns.id))
+    .orderBy(campaigns.name, campaigns.id)
+    .limit(limit + 1);
+  return createPage(rows, limit, ({ name, id }) => [name, id]);
+}
+
+export async function getCampaign(context, campaignId) {
+  const [campaign] = await selectUserCampaigns(context, eq(campaigns.id, campaignId));
+  if (!campaign) throw createNotFoundError('campaign', campaignId);
+  return campaign;
+}
+
+export async function listMembers({ database, campaign }, { limit, cursor }) {
+  const cursorCondition = buildCursorCondition(cursor, users.displayName, users.id);
+  const rows = await database
+    .select({ userId: users.id, displayName: users.displayName, role: memberships.role })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.campaignId, campaign.id), IS_ACTIVE_MEMBERSHIP, cursorCondition))
+    .orderBy(users.displayName, users.id)
+    .limit(limit + 1);
+  return createPage(rows, limit, ({ displayName, userId }) => [displayName, userId]);
+}
