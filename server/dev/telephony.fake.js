@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
 const RINGING = { delayMs: 400, type: 'ringing' };
 const ANSWERED = { delayMs: 1500, type: 'answered' };
@@ -13,6 +13,8 @@ export const CALL_SCENARIOS = {
   manual: [],
 };
 
+const waitUnreferenced = (delayMs) => setTimeout(delayMs, undefined, { ref: false });
+
 /**
  * A telephony adapter that places no calls. The adapter interface is:
  *
@@ -22,32 +24,50 @@ export const CALL_SCENARIOS = {
  * - `placeCodeCall({ e164, code })`: speaks `code` to the number
  * - `onEvent(listener)`: events are `{ attemptId, type, reason? }`, in order for each call
  *
- * The other members inspect and control the fake.
+ * The other members inspect and control the fake. `wait(delayMs)` is awaited before each scenario event.
  */
-export function createFakeTelephony({ defaultScenario = 'answer' } = {}) {
+export function createFakeTelephony({ defaultScenario = 'answer', wait = waitUnreferenced } = {}) {
   const liveCalls = new Map();
   const placedCalls = [];
   const codeCalls = [];
+  const playingAttemptIds = new Set();
+  const scenariosByNumber = new Map();
   let nextScenario = null;
   let listener = async () => {};
 
-  async function emitEvent({ attemptId, type, reason }) {
+  async function deliverEvent({ attemptId, type, reason }) {
     if (!liveCalls.has(attemptId)) return;
     if (type === 'ended') liveCalls.delete(attemptId);
     await listener({ attemptId, type, reason });
   }
 
+  /** Emits `event` and cancels the rest of the call's scenario, which could contradict it. */
+  function emitEvent(event) {
+    playingAttemptIds.delete(event.attemptId);
+    return deliverEvent(event);
+  }
+
   async function playScenario(attemptId, scenario) {
+    playingAttemptIds.add(attemptId);
     for (const { delayMs, ...event } of CALL_SCENARIOS[scenario]) {
-      await delay(delayMs, undefined, { ref: false });
-      await emitEvent({ attemptId, ...event });
+      await wait(delayMs);
+      if (!playingAttemptIds.has(attemptId)) return;
+      await deliverEvent({ attemptId, ...event });
     }
+    playingAttemptIds.delete(attemptId);
+  }
+
+  /** Returns and clears the scenario for a call to `e164`. One set for that number takes precedence. */
+  function consumeScenario(e164) {
+    const scenario = scenariosByNumber.get(e164) ?? nextScenario ?? defaultScenario;
+    if (scenariosByNumber.has(e164)) scenariosByNumber.delete(e164);
+    else nextScenario = null;
+    return scenario;
   }
 
   return {
     async placeCall(call) {
-      const placedCall = { ...call, scenario: nextScenario ?? defaultScenario };
-      nextScenario = null;
+      const placedCall = { ...call, scenario: consumeScenario(call.e164) };
       placedCalls.unshift(placedCall);
       liveCalls.set(call.attemptId, placedCall);
       playScenario(call.attemptId, placedCall.scenario);
@@ -68,8 +88,9 @@ export function createFakeTelephony({ defaultScenario = 'answer' } = {}) {
     codeCalls,
     getLiveCalls: () => [...liveCalls.values()],
     getNextScenario: () => nextScenario ?? defaultScenario,
-    setNextScenario(scenario) {
-      nextScenario = scenario;
+    setNextScenario(scenario, e164) {
+      if (e164) scenariosByNumber.set(e164, scenario);
+      else nextScenario = scenario;
     },
   };
 }

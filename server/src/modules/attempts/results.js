@@ -24,7 +24,7 @@ const UPSERT_RESULT = `
     callback_at = $16, notes = $17, revision = $18, result_hashes = attempt.result_hashes || $19, is_discarded = false
   returning ${ATTEMPT_COLUMNS}`;
 
-function hashResult({ outcome, pledgeId, pledgeCents, pledgeDate, isPaid, callbackAt, notes }) {
+export function hashResult({ outcome, pledgeId, pledgeCents, pledgeDate, isPaid, callbackAt, notes }) {
   const pledgeValues = outcome === 'pledged' ? [pledgeId, pledgeCents, pledgeDate, isPaid] : [];
   return hashText(JSON.stringify([outcome, callbackAt && new Date(callbackAt), notes, ...pledgeValues]));
 }
@@ -106,7 +106,7 @@ async function writeResult(transaction, context, attempt, result) {
 }
 
 /** Applies the difference between `previous` and `saved` to the pledge, callback, number and call. */
-async function applyResultEffects(transaction, context, { contact, previous, saved }) {
+export async function applyResultEffects(transaction, context, { contact, previous, saved }) {
   const pledgeIds = [...new Set([previous.pledgeId, saved.pledgeId])].filter(Boolean);
   if (pledgeIds.length > 0) await refreshPledges(transaction, pledgeIds, context.campaign.timeZone);
 
