@@ -3,6 +3,8 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNIQUE_VIOLATION_CODE = '23505';
+const DEADLOCK_CODE = '40P01';
+const MAX_DEADLOCK_RETRY_COUNT = 3;
 
 // Positions, counts and sums stay below 2^53. A date has no time zone, so it stays a string.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -41,8 +43,7 @@ export async function queryRow(executor, text, values) {
   return row;
 }
 
-/** Calls `callback` with an executor for drizzle and `queryRows` that is bound to one transaction. */
-export async function runTransaction(database, callback) {
+async function runTransactionOnce(database, callback) {
   const client = await database.$client.connect();
   try {
     await client.query('begin');
@@ -56,6 +57,21 @@ export async function runTransaction(database, callback) {
       (rollbackError) => client.release(rollbackError),
     );
     throw error;
+  }
+}
+
+/**
+ * Calls `callback` with an executor for drizzle and `queryRows` that is bound to one transaction.
+ * If PostgreSQL aborts it to resolve a deadlock, `callback` runs again, so it must change only the database.
+ */
+export async function runTransaction(database, callback) {
+  for (let retryCount = 0; ; retryCount += 1) {
+    try {
+      return await runTransactionOnce(database, callback);
+    } catch (error) {
+      const isDeadlock = (error.cause ?? error).code === DEADLOCK_CODE;
+      if (!isDeadlock || retryCount === MAX_DEADLOCK_RETRY_COUNT) throw error;
+    }
   }
 }
 

@@ -7,16 +7,24 @@ import { ErrorSchema, IdSchema } from './schemas.js';
 
 const describeJson = (description, schema) => ({ description, content: { 'application/json': { schema } } });
 
-function createBodyLimitMiddleware(maxByteCount) {
-  return bodyLimit({
-    maxSize: maxByteCount,
-    onError: (honoContext) => {
-      const byteCount = Number(honoContext.req.header('content-length')) || null;
-      throw new ApiError(413, 'body_too_large', `request body exceeds ${maxByteCount} bytes`, {
-        details: { maxByteCount, byteCount },
-      });
-    },
-  });
+/** A form's `maxByteCount` is the limit of its file. This allows for the framing and the other fields. */
+const FORM_OVERHEAD_BYTE_COUNT = 256 * 1024;
+
+function createBodyLimitMiddleware({ form, maxByteCount = LIMITS.maxJsonByteCount }) {
+  const maxSize = maxByteCount + (form ? FORM_OVERHEAD_BYTE_COUNT : 0);
+  function throwTooLarge(byteCount) {
+    throw new ApiError(413, 'body_too_large', `request body exceeds ${maxByteCount} bytes`, {
+      details: { maxByteCount, byteCount },
+    });
+  }
+  const limitChunkedBody = bodyLimit({ maxSize, onError: () => throwTooLarge(null) });
+
+  // `bodyLimit` opens the body as a web stream, which is slow and, if left unread, resets the connection.
+  return (honoContext, next) => {
+    if (honoContext.req.header('transfer-encoding')) return limitChunkedBody(honoContext, next);
+    const byteCount = Number(honoContext.req.header('content-length'));
+    return byteCount > maxSize ? throwTooLarge(byteCount) : next();
+  };
 }
 
 function describeRequest({ path, query, body, form }) {
@@ -42,7 +50,7 @@ export function registerRoute(app, route) {
   const status = route.status ?? (response ? 200 : 204);
   const middleware = [createAccessMiddleware(access)];
   if (route.body || route.form) {
-    middleware.unshift(createBodyLimitMiddleware(route.maxByteCount ?? LIMITS.maxJsonByteCount));
+    middleware.unshift(createBodyLimitMiddleware(route));
   }
 
   const definition = {

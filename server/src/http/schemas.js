@@ -10,7 +10,11 @@ export const TimestampSchema = z.iso.datetime({ offset: true });
 export const DateSchema = z.iso.date();
 
 const hasSupportedYear = (value) => SUPPORTED_YEAR_PATTERN.test(value);
-export const TimestampInputSchema = TimestampSchema.refine(hasSupportedYear, 'year must be 2000-2999');
+// The value is converted to UTC because PostgreSQL refuses an offset above 15:59.
+export const TimestampInputSchema = TimestampSchema.refine(
+  hasSupportedYear,
+  'year must be 2000-2999',
+).overwrite((value) => new Date(value).toJSON() ?? value);
 export const DateInputSchema = DateSchema.refine(hasSupportedYear, 'year must be 2000-2999');
 
 export const AmountCentsSchema = z.int().min(1).max(LIMITS.maxAmountCents);

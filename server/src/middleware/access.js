@@ -1,5 +1,5 @@
 import { queryRow } from '../db/database.js';
-import { ApiError, createNotFoundError } from '../http/errors.js';
+import { ApiError, createFieldError, createNotFoundError } from '../http/errors.js';
 import { IdSchema } from '../http/schemas.js';
 import { hashText } from '../utils/tokens.js';
 
@@ -66,10 +66,14 @@ export async function checkAccess(database, { token, resource, resourceId, roles
   return { user, tokenHash, campaign, role: row.role, principalScopeId: isPrincipal ? user.id : null };
 }
 
-async function readResourceId(request, { idField }) {
-  if (!idField) return request.param('id');
-  const body = await request.json().catch(() => null);
-  return body?.[idField];
+/** Returns the record id in the body field `idField`. An invalid body is reported only to a signed-in user. */
+async function readBodyId(database, request, { token, idField }) {
+  const body = await request.json().catch(() => undefined);
+  const { data: resourceId } = IdSchema.safeParse(body?.[idField]);
+  if (resourceId) return resourceId;
+  await checkAccess(database, { token });
+  if (body === undefined) throw new ApiError(400, 'bad_request', 'request body must be JSON');
+  throw createFieldError(idField, 'invalid', `${idField} must be a UUID`);
 }
 
 /**
@@ -85,16 +89,18 @@ export function createAccessMiddleware(access) {
   if (!isValid)
     throw new TypeError(`access must be 'public', 'user' or { resource, roles }, received ${access}`);
 
+  const { resource, roles, idField } = access;
+
   return async (honoContext, next) => {
     if (access === 'public') return next();
+    const { req: request } = honoContext;
     const context = honoContext.get('context');
-    const token = honoContext.req.header('authorization')?.replace(/^Bearer /i, '') ?? '';
-    const target =
-      access === 'user' ? {} : { ...access, resourceId: await readResourceId(honoContext.req, access) };
-    honoContext.set('context', {
-      ...context,
-      ...(await checkAccess(context.database, { token, ...target })),
-    });
+    const token = request.header('authorization')?.replace(/^Bearer /i, '') ?? '';
+    const resourceId = idField
+      ? await readBodyId(context.database, request, { token, idField })
+      : request.param('id');
+    const grant = await checkAccess(context.database, { token, resource, resourceId, roles });
+    honoContext.set('context', { ...context, ...grant });
     return next();
   };
 }

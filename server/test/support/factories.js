@@ -84,3 +84,25 @@ export async function createCall(member, { contact: contactFields, ...fields } =
 export function putResult(member, call, { attemptId = randomUUID(), ...fields }) {
   return member.put(`/attempts/${attemptId}/result`, { callId: call.id, ...fields });
 }
+
+/** Like `putResult`, but returns `{ attempt, call }` and throws if the result is refused. */
+export async function saveResult(member, call, fields) {
+  return requireSuccess(await putResult(member, call, fields));
+}
+
+/** Returns a new team with an active `session` of its principal, and that session's `calls`. */
+export async function createCallList(server, callCount = 1) {
+  const team = await createTeam(server);
+  const session = await createSession(team.staff);
+  const calls = [];
+  for (let index = 0; index < callCount; index += 1) {
+    calls.push(await createCall(team.staff, { sessionId: session.id, askCents: 100_000 }));
+  }
+  return { ...team, session, calls, call: calls[0] };
+}
+
+/** Returns a second principal of `campaign` as `otherPrincipal`, with an active `otherSession`. */
+export async function createOtherPrincipal(server, campaign) {
+  const otherPrincipal = await createMember(server, campaign, 'principal', { displayName: 'Marcus Bell' });
+  return { otherPrincipal, otherSession: await createSession(otherPrincipal) };
+}

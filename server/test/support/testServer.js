@@ -1,5 +1,5 @@
 import { runOnce } from 'graphile-worker';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, onTestFinished } from 'vitest';
 import { createFakeClock } from '../../dev/clock.fake.js';
 import { createTemporaryDatabase } from '../../dev/databases.js';
 import { createFakeTelephony } from '../../dev/telephony.fake.js';
@@ -15,6 +15,18 @@ import { createHttpClient } from './httpClient.js';
 export const TEST_START_TIME = '2031-06-11T19:00:00.000Z';
 
 const TEST_CONFIG = { host: '127.0.0.1', port: 0, corsOrigins: [], trustedProxyCount: 0 };
+
+/** Starts another instance, with its own pool, on the database of `server` for the calling test. Returns its URL. */
+export async function startSecondInstance({ databaseUrl, context: { config, adapters, logger } }) {
+  const database = createDatabase({ databaseUrl, logger });
+  const application = createApp({ config, database, adapters: { ...adapters, telephony: null }, logger });
+  const { port, stop } = await startServer(application, { isWorkerEnabled: false });
+  onTestFinished(async () => {
+    await stop();
+    await database.$client.end();
+  });
+  return `http://127.0.0.1:${port}`;
+}
 
 /**
  * Starts a server on its own database for the calling test file. The returned object is filled in

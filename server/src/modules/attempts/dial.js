@@ -15,6 +15,10 @@ import { findAttempt } from './queries.js';
 
 const MAX_CALL_DURATION_MS = 3 * 60 * 60_000;
 
+function createAttemptIdError(attemptId) {
+  return createFieldError('attemptId', 'invalid', `attemptId ${attemptId} is already in use`);
+}
+
 function checkAppChannel({ adapters, campaign }) {
   if (!adapters.telephony)
     throw new ApiError(409, 'telephony_unavailable', 'no telephony adapter is configured');
@@ -65,8 +69,7 @@ async function insertAttempt(
   if (call.isDeleted) throw createNotFoundError('call', callId);
   const existingAttempt = await findAttempt(transaction, attemptId);
   if (existingAttempt?.callId === callId && existingAttempt.callerId === context.user.id) return { call };
-  if (existingAttempt)
-    throw createFieldError('attemptId', 'invalid', `attemptId ${attemptId} is already in use`);
+  if (existingAttempt) throw createAttemptIdError(attemptId);
 
   const now = context.adapters.clock.now();
   const phone = selectPhone(call.contact, e164);
@@ -95,7 +98,8 @@ async function insertAttempt(
   return { call, phone };
 }
 
-async function convertLiveConflict({ database, user }, error) {
+async function convertConflict({ database, user }, attemptId, error) {
+  if (isUniqueViolation(error, 'attempts_pkey')) return createAttemptIdError(attemptId);
   if (!isUniqueViolation(error, LIVE_CALLER_INDEX) && !isUniqueViolation(error, LIVE_CONTACT_INDEX))
     return error;
   const [ownAttempt] = await database
@@ -123,11 +127,13 @@ export async function dialCall(context, callId, { attemptId = randomUUID(), ...i
   const { call, phone } = await runTransaction(context.database, (transaction) =>
     insertAttempt(transaction, context, callId, { ...input, attemptId }),
   ).catch(async (error) => {
-    throw await convertLiveConflict(context, error);
+    throw await convertConflict(context, attemptId, error);
   });
   if (phone && input.channel === 'app') await placeCall(context, attemptId, phone);
 
   const attempt = await findAttempt(context.database, attemptId);
+  // A hang-up that arrived before the adapter knew the call had no effect on it.
+  if (attempt.channel === 'app' && attempt.endedAt) await context.adapters.telephony?.hangUp(attemptId);
   publishAttemptChange(context, attempt);
   if (attempt.channel === 'device') publishContactChange(context, call.contact);
   const hasAudio = attempt.channel === 'app' && !attempt.endedAt;

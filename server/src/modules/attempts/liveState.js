@@ -9,7 +9,9 @@ import { findAttempt } from './queries.js';
 const FAILURE_REASONS = ['invalid_number', 'error'];
 
 function getEndedColumns(attempt, reason, now) {
-  const hasMeasuredDuration = attempt.connectedAt && (attempt.channel === 'app' || attempt.outcome === null);
+  // On the `device` channel, only a hang-up that precedes the result marks the real end of the call.
+  const isEndObserved = attempt.channel === 'app' || (reason === 'caller_hangup' && attempt.outcome === null);
+  const hasMeasuredDuration = attempt.connectedAt && isEndObserved;
   return {
     state: FAILURE_REASONS.includes(reason) && !attempt.connectedAt ? 'failed' : 'ended',
     endReason: reason,

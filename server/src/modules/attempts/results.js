@@ -20,8 +20,9 @@ const UPSERT_RESULT = `
     revision, result_hashes)
   values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9, 'logged', 'ended', $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
   on conflict (id) do update set
-    duration_sec = $10, outcome = $11, pledge_id = $12, pledge_cents = $13, pledge_date = $14, is_paid = $15,
+    e164 = $8, duration_sec = $10, outcome = $11, pledge_id = $12, pledge_cents = $13, pledge_date = $14, is_paid = $15,
     callback_at = $16, notes = $17, revision = $18, result_hashes = attempt.result_hashes || $19, is_discarded = false
+  where attempt.call_id = $3
   returning ${ATTEMPT_COLUMNS}`;
 
 export function hashResult({ outcome, pledgeId, pledgeCents, pledgeDate, isPaid, callbackAt, notes }) {
@@ -82,7 +83,7 @@ async function writeResult(transaction, context, attempt, result) {
   const pledge = await resolvePledge(transaction, context, attempt, result);
   const durationSec =
     attempt.channel === 'app' ? attempt.durationSec : (result.durationSec ?? attempt.durationSec);
-  return queryRow(transaction, UPSERT_RESULT, [
+  const saved = await queryRow(transaction, UPSERT_RESULT, [
     attempt.id,
     attempt.campaignId,
     attempt.callId,
@@ -90,7 +91,7 @@ async function writeResult(transaction, context, attempt, result) {
     attempt.sessionId,
     attempt.principalId,
     attempt.callerId,
-    attempt.e164,
+    attempt.e164 ?? result.e164,
     attempt.startedAt,
     durationSec,
     result.outcome,
@@ -103,6 +104,9 @@ async function writeResult(transaction, context, attempt, result) {
     result.revision,
     { [result.revision]: hashResult(result) },
   ]);
+  // A concurrent request, which holds the lock of another contact, has used the same id.
+  if (!saved) throw createNotFoundError('attempt', attempt.id);
+  return saved;
 }
 
 /** Applies the difference between `previous` and `saved` to the pledge, callback, number and call. */
@@ -119,9 +123,9 @@ export async function applyResultEffects(transaction, context, { contact, previo
     await setWrongNumber(transaction, contact, saved.e164, isWrongNumber);
   }
 
-  await refreshCallStatus(transaction, saved.callId, {
-    isMovedToEndWhenPending: previous.outcome !== saved.outcome,
-  });
+  if (previous.outcome !== saved.outcome) {
+    await refreshCallStatus(transaction, saved.callId, { isMovedToEndWhenPending: true });
+  }
 }
 
 /**
@@ -145,7 +149,8 @@ export async function saveResult(context, attemptId, result) {
     return { contact: call.contact, attempt: saved };
   });
 
-  publishContactChange(context, contact);
+  // The totals of the attempt's principal change even if the call is no longer theirs.
+  publishContactChange(context, { ...contact, principalIds: [...contact.principalIds, attempt.principalId] });
   if (attempt.channel !== 'logged') publishAttemptChange(context, attempt);
   return {
     // The hang-up request is lost if the phone goes offline during a call.

@@ -10,23 +10,31 @@ import { requireSession } from '../sessions/queries.js';
  */
 export async function assignCalls(transaction, { campaign, principalScopeId }, callIds, session) {
   const uniqueCallIds = [...new Set(callIds)];
+  // Locking in id order prevents deadlocks between bulk updates of the same calls.
+  const visibleCalls = await queryRows(
+    transaction,
+    `select id from calls where id = any($3) and campaign_id = $2 and ($1::uuid is null or principal_id = $1)
+     order by id for no key update`,
+    [principalScopeId, campaign.id, uniqueCallIds],
+  );
+  const missingCount = uniqueCallIds.length - visibleCalls.length;
+  if (missingCount > 0) throw new ApiError(404, 'not_found', `${missingCount} of callIds were not found`);
+
+  // Without `materialized`, a join can evaluate `nextval` in its own row order.
   const rows = await queryRows(
     transaction,
-    `update calls set
-       session_id = $4, position = selected.position, updated_at = now(),
+    `with selected as materialized (select id, nextval('call_positions') as position from unnest($2::uuid[]) id)
+     update calls set
+       session_id = $3, position = selected.position, updated_at = now(),
        principal_id = case
-         when $4::uuid is not null then $5
+         when $3::uuid is not null then $4
          when callback_at is not null then principal_id
          else $1 end,
        former_principal_ids = array_remove(array_remove(former_principal_ids, principal_id) || principal_id, null)
-     from (select id, nextval('call_positions') as position from unnest($3::uuid[]) id) selected
-     where calls.id = selected.id and campaign_id = $2 and ($1::uuid is null or principal_id = $1)
+     from selected where calls.id = selected.id
      returning former_principal_ids || principal_id as "principalIds"`,
-    [principalScopeId, campaign.id, uniqueCallIds, session?.id, session?.principalId],
+    [principalScopeId, uniqueCallIds, session?.id, session?.principalId],
   );
-  if (rows.length < uniqueCallIds.length) {
-    throw new ApiError(404, 'not_found', `${uniqueCallIds.length - rows.length} of callIds were not found`);
-  }
   return rows.flatMap((row) => row.principalIds);
 }
 

@@ -28,7 +28,7 @@ export async function syncCallback(transaction, attempt, now) {
   await enqueueJob(
     transaction,
     'queueDueCallbacks',
-    { campaignId: attempt.campaignId, principalId: attempt.principalId },
+    { campaignId: attempt.campaignId, principalId: attempt.principalId, dueAt: attempt.callbackAt },
     { delayMs: attempt.callbackAt - now, jobKey: `callback:${attempt.id}` },
   );
 }
@@ -74,7 +74,9 @@ export async function detachCallbacks(transaction, sessionId) {
 }
 
 /** Runs when a callback falls due. If the principal has an active session, the callback joins it. */
-export async function queueDueCallbacks(context, { campaignId, principalId }) {
+export async function queueDueCallbacks(context, { campaignId, principalId, dueAt }) {
+  // The job queue follows PostgreSQL's clock, which can be ahead of this process's.
+  const now = new Date(Math.max(context.adapters.clock.now(), Date.parse(dueAt)));
   await runTransaction(context.database, async (transaction) => {
     const session = await queryRow(
       transaction,
@@ -83,11 +85,7 @@ export async function queueDueCallbacks(context, { campaignId, principalId }) {
       [campaignId, principalId],
     );
     if (!session) return;
-    await attachDueCallbacks(
-      transaction,
-      { id: session.id, campaignId, principalId },
-      context.adapters.clock.now(),
-    );
+    await attachDueCallbacks(transaction, { id: session.id, campaignId, principalId }, now);
   });
   publishListChange(context, campaignId, [principalId]);
 }

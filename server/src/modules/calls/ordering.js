@@ -12,12 +12,11 @@ export async function lockCallOrder(transaction, sessionId) {
 async function renumberCalls(transaction, sessionId) {
   await queryRows(
     transaction,
-    `update calls set position = numbered.position
-     from (
-       select id, nextval('call_positions') as position
-       from (select id from calls where session_id = $1 order by position, id) ordered
-     ) numbered
-     where calls.id = numbered.id and calls.session_id = $1`,
+    `with locked as (select id, position from calls where session_id = $1 order by id for no key update),
+     numbered as materialized (
+       select id, nextval('call_positions') as position from (select id from locked order by position, id) ordered
+     )
+     update calls set position = numbered.position from numbered where calls.id = numbered.id`,
     [sessionId],
   );
 }

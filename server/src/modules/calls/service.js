@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { queryRows, runTransaction } from '../../db/database.js';
 import { calls } from '../../db/schema/calls.js';
 import { contacts } from '../../db/schema/contacts.js';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { lockContact } from '../contacts/queries.js';
 import { getIndexedColumns } from '../contacts/searchText.js';
 import { findContactByPhone, getContact, normalizePhones } from '../contacts/service.js';
@@ -44,29 +44,27 @@ export async function createCall(context, input) {
     const session = sessionId ? await requireSession(transaction, context, sessionId) : null;
     const contactId = input.contactId ?? (await insertContact(transaction, context, input));
     const principalId = session ? session.principalId : context.principalScopeId;
-    await transaction
-      .insert(calls)
-      .values({
-        id,
-        campaignId: context.campaign.id,
-        sessionId,
-        principalId,
-        contactId,
-        askCents,
-        priority,
-        prepNotes,
-      });
+    await transaction.insert(calls).values({
+      id,
+      campaignId: context.campaign.id,
+      sessionId,
+      principalId,
+      contactId,
+      askCents,
+      priority,
+      prepNotes,
+    });
     return lockContact(transaction, contactId);
   });
   if (contact) publishContactChange(context, contact);
   return getCall(context, id);
 }
 
-/** Runs `update(transaction)` under the lock of the call's contact, then publishes the change. */
+/** Runs `update(transaction, call)` under the lock of the call's contact, then publishes the change. */
 async function changeCall(context, callId, update) {
   const { contact } = await runTransaction(context.database, async (transaction) => {
     const call = await lockCall(transaction, callId);
-    await update(transaction);
+    await update(transaction, call);
     return call;
   });
   publishContactChange(context, contact);
@@ -80,7 +78,8 @@ function setCallColumns(transaction, condition, columns) {
 }
 
 export async function updateCall(context, callId, { status, ...columns }) {
-  await changeCall(context, callId, async (transaction) => {
+  await changeCall(context, callId, async (transaction, call) => {
+    if (call.isDeleted) throw createNotFoundError('call', callId);
     await setCallColumns(transaction, eq(calls.id, callId), columns);
     if (!status) return;
     // A skip that was queued offline must not overwrite a result that was saved meanwhile.

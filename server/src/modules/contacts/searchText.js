@@ -1,10 +1,18 @@
 const PHONE_SUFFIX_LENGTHS = [10, 7, 4];
 const PHONE_QUERY_PATTERN = /^[\d\s().+-]+$/;
 
+/** Letters that Unicode normalization does not decompose. */
+const LETTER_REPLACEMENTS = { æ: 'ae', ð: 'd', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss', þ: 'th' };
+const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
 /** Splits `text` into lower-case words without accents or apostrophes. */
 export function splitWords(text) {
-  const unaccentedText = text.normalize('NFKD').replace(/[\p{M}'’]/gu, '');
-  return unaccentedText.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  const unaccentedText = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’]/gu, '')
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter]);
+  return unaccentedText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 /** Returns the `phoneNumbers` and `searchText` columns, which must be written with any change to `contact`. */

@@ -41,7 +41,8 @@ export function createLiveEvents({ database, logger }) {
   }
 
   async function connectListener() {
-    const client = new pg.Client(database.$client.options);
+    // The connection only receives, so without TCP keep-alive its loss would go unnoticed.
+    const client = new pg.Client({ ...database.$client.options, keepAlive: true });
     listenerClient = client;
     client.on('notification', ({ payload }) => emitter.emit('event', JSON.parse(payload)));
     client.on('error', (error) => logger.warn({ error }, 'live event listener failed'));

@@ -25,6 +25,7 @@ function parseMessage(data) {
 
 /** Returns the handler of `GET /live`, which forwards a campaign's events to its members. */
 export function createSocketHandler({ database, liveEvents, logger }) {
+  // Each is `{ socket, credentials, access }`. `access` is null while the credentials are being checked.
   const subscribers = new Set();
 
   function closeWithError(subscriber, error) {
@@ -33,43 +34,48 @@ export function createSocketHandler({ database, liveEvents, logger }) {
     subscriber.socket.close(CLOSE_CODE_BASE + status, code);
   }
 
-  /** Sends `subscribed`, after which the client refetches its data. */
+  /** Sends `subscribed`, after which the client refetches its data. A later call supersedes this one. */
   async function authorizeSubscriber(subscriber, { token, campaignId }) {
-    subscribers.delete(subscriber);
-    const access = await checkAccess(database, {
-      token,
-      resource: 'campaign',
-      resourceId: campaignId,
-      roles: ROLES,
-    });
-    if (subscriber.isClosed) return;
-    Object.assign(subscriber, {
-      token,
-      campaignId,
-      userId: access.user.id,
-      principalScopeId: access.principalScopeId,
-    });
-    subscribers.add(subscriber);
-    subscriber.socket.send(JSON.stringify({ type: 'subscribed' }));
-  }
-
-  function reauthorizeSubscribers(selectedSubscribers) {
-    for (const subscriber of selectedSubscribers) {
-      authorizeSubscriber(subscriber, subscriber).catch((error) => closeWithError(subscriber, error));
+    const credentials = { token, campaignId };
+    Object.assign(subscriber, { credentials, access: null });
+    try {
+      const access = await checkAccess(database, {
+        token,
+        resource: 'campaign',
+        resourceId: campaignId,
+        roles: ROLES,
+      });
+      if (subscriber.credentials !== credentials) return;
+      subscriber.access = access;
+      subscriber.socket.send(JSON.stringify({ type: 'subscribed' }));
+    } catch (error) {
+      if (subscriber.credentials === credentials) closeWithError(subscriber, error);
     }
   }
 
-  liveEvents.on('resync', () => reauthorizeSubscribers([...subscribers]));
-  liveEvents.on('event', ({ principalIds, ...event }) => {
-    if (event.type === 'access.changed') {
-      reauthorizeSubscribers([...subscribers].filter(({ userId }) => userId === event.userId));
-      return;
+  /** Repeats the check for the sockets of `userId`, and for any whose running check may predate the change. */
+  function reauthorizeUser(userId) {
+    for (const subscriber of subscribers) {
+      if (!subscriber.access || subscriber.access.user.id === userId) {
+        authorizeSubscriber(subscriber, subscriber.credentials);
+      }
     }
+  }
+
+  function forwardEvent({ principalIds, ...event }) {
     const message = JSON.stringify(event);
-    for (const { socket, campaignId, principalScopeId } of subscribers) {
-      const isVisible = !principalScopeId || !principalIds || principalIds.includes(principalScopeId);
-      if (campaignId === event.campaignId && isVisible) socket.send(message);
+    for (const { socket, access } of subscribers) {
+      if (access?.campaign.id !== event.campaignId) continue;
+      const { principalScopeId } = access;
+      if (!principalScopeId || !principalIds || principalIds.includes(principalScopeId)) socket.send(message);
     }
+  }
+
+  liveEvents.on('event', (event) =>
+    event.type === 'access.changed' ? reauthorizeUser(event.userId) : forwardEvent(event),
+  );
+  liveEvents.on('resync', () => {
+    for (const subscriber of subscribers) authorizeSubscriber(subscriber, subscriber.credentials);
   });
 
   return upgradeWebSocket(() => {
@@ -83,18 +89,18 @@ export function createSocketHandler({ database, liveEvents, logger }) {
           SUBSCRIBE_TIMEOUT_MS,
         );
       },
-      async onMessage(event, socket) {
+      onMessage(event, socket) {
         try {
           const message = parseMessage(event.data);
           if (message.type === 'ping') return socket.send(JSON.stringify({ type: 'pong' }));
-          await authorizeSubscriber(subscriber, message);
           clearTimeout(subscribeTimer);
+          subscribers.add(subscriber);
+          authorizeSubscriber(subscriber, message);
         } catch (error) {
           closeWithError(subscriber, error);
         }
       },
       onClose() {
-        subscriber.isClosed = true;
         subscribers.delete(subscriber);
         clearTimeout(subscribeTimer);
       },

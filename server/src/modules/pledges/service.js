@@ -2,17 +2,20 @@ import { queryRow, queryRows } from '../../db/database.js';
 import { createFieldError } from '../../http/errors.js';
 
 /**
- * Returns the id of the pledge that a `pledged` result of `attempt` writes: `requestedId` to update an
- * existing pledge, otherwise the attempt's id. A requested pledge that no longer exists is recreated.
+ * Returns the id of the pledge that a `pledged` result of `attempt` writes: `requestedId` to update a
+ * pledge, otherwise the attempt's id. The result that created `requestedId` may be uploaded later.
  */
 export async function resolvePledgeId(transaction, attempt, requestedId) {
   const pledgeId = requestedId ?? attempt.id;
-  if (pledgeId === attempt.id) return pledgeId;
-  const origin = await queryRow(transaction, 'select contact_id from attempts where id = $1', [pledgeId]);
-  if (origin && origin.contact_id !== attempt.contactId) {
+  const foreignAttempt = await queryRow(
+    transaction,
+    'select id from attempts where (id = $1 or pledge_id = $1) and contact_id <> $2',
+    [pledgeId, attempt.contactId],
+  );
+  if (foreignAttempt) {
     throw createFieldError('pledgeId', 'invalid', `pledge ${pledgeId} is not a pledge of this contact`);
   }
-  return origin ? pledgeId : attempt.id;
+  return pledgeId;
 }
 
 /** The earliest attempt dates the pledge; the latest one sets its amount and due date. */

@@ -140,7 +140,6 @@ async function findOrCreateNextSession(transaction, { campaign, adapters }, sess
 export async function carrySessionForward(context, sessionId) {
   const nextSession = await runTransaction(context.database, async (transaction) => {
     const session = await setSessionStatus(transaction, sessionId, 'done');
-    await detachCallbacks(transaction, sessionId);
     await queryRows(
       transaction,
       `update calls set status = 'pending' where session_id = $1 and status = 'skipped'`,
