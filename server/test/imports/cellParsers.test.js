@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/constants.js';
 import { parseAmount } from '../../src/modules/imports/cells/parseAmount.js';
 import { parsePhoneCell } from '../../src/modules/imports/cells/parsePhoneCell.js';
+import { parsePhone } from '../../src/utils/phoneNumbers.js';
 
 fc.configureGlobal({ seed: 20_310_611, numRuns: 1000 });
 
@@ -34,6 +35,15 @@ describe('parsePhoneCell', () => {
     fc.assert(
       fc.property(phoneArbitrary, ({ text, e164 }) => {
         expect(parsePhoneCell(text, 'US')).toMatchObject([{ e164, extension: null }]);
+      }),
+    );
+  });
+
+  it('agrees with parsePhone on any ten digits', () => {
+    const textArbitrary = fc.stringMatching(/^(\+1 ?|1-?)?(\(\d{3}\) ?|\d{3}[ .-]?)\d{3}[ .-]?\d{4}$/);
+    fc.assert(
+      fc.property(textArbitrary, (text) => {
+        expect(parsePhoneCell(text, 'US')[0].e164).toBe(parsePhone(text, 'US')?.e164);
       }),
     );
   });

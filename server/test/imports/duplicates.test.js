@@ -194,6 +194,12 @@ describe('CRM ids', () => {
     ]);
   });
 
+  it.each(['100,200,301', '100.200.301', '100 200 301'])('reads the grouped id %s', async (cell) => {
+    const { contact } = await importRow(staff, { VANID: cell });
+
+    expect(contact.externalRefs).toEqual([{ system: 'ngp8', externalId: '100200301' }]);
+  });
+
   it('warns when an id renames a contact', async () => {
     await importRow(staff, { VANID: '101' });
 

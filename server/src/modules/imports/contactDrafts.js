@@ -20,7 +20,7 @@ function getHistoryLines(contact) {
 }
 
 /** Returns the names that earlier imports recorded in the history of `contact`. */
-export function getFormerNames(contact) {
+function getFormerNames(contact) {
   return getHistoryLines(contact)
     .filter((line) => line.startsWith(FORMER_NAME_PREFIX))
     .map((line) => line.slice(FORMER_NAME_PREFIX.length));

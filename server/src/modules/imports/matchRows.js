@@ -1,11 +1,4 @@
-import {
-  applyRow,
-  createDraft,
-  formatName,
-  getFormerNames,
-  getNameKey,
-  hasDifferentCrmId,
-} from './contactDrafts.js';
+import { applyRow, createDraft, formatName, getNameKey, hasDifferentCrmId } from './contactDrafts.js';
 import { createIssue } from './issues.js';
 
 const getRefKey = ({ system, externalId }) => `${system}:${externalId}`;
@@ -41,8 +34,7 @@ function findSamePerson(index, values, nameKey) {
 
 /** Returns a draft with the same number and another name, preferring one into which this name was merged before. */
 function findConflictingDraft(index, values, name) {
-  const hadName = ({ storedContact }) =>
-    Boolean(storedContact?.historyText) && getFormerNames(storedContact).includes(name);
+  const hadName = (draft) => draft.formerNames.includes(name);
   return findByPhone(index, values, hadName) ?? findByPhone(index, values);
 }
 

@@ -14,6 +14,7 @@ const NAME_FIELDS = ['firstName', 'lastName'];
 // Exports write ="0142" or '+44 to keep a spreadsheet from reformatting a value.
 const TEXT_GUARD_PATTERN = /^="(.*)"$|^'([+\d].*)$/;
 const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
+const MAX_EMAIL_WORD_COUNT = 20;
 const CRM_ID_PATTERN = /^[\w-]{1,100}$/;
 const SPLIT_AMOUNT_PATTERN = /^\$?\d+,(\d{3}(\.\d+)?|\d\d)$/;
 
@@ -33,8 +34,9 @@ function getTexts({ cells, layout }, field) {
 }
 
 /** Returns the first non-blank cell of `field` on a single line, or ''. */
-function getLine(source, field) {
-  return getTexts(source, field)[0]?.replace(/\s+/g, ' ') ?? '';
+function getLine({ cells, layout }, field) {
+  const index = layout.indexesByField[field].find((candidate) => cells[candidate]);
+  return index === undefined ? '' : cells[index].replace(/\s+/g, ' ');
 }
 
 function limitText(source, field, text, maxLength) {
@@ -67,11 +69,9 @@ function readName(source) {
 /** Returns the first valid address. A cell can list several, or have the form "Name <address>". */
 function readEmail(source) {
   const texts = getTexts(source, 'email');
-  for (const text of texts) {
-    for (const word of text.split(/mailto:|:::|[\s,;<>]+/)) {
-      const { data: email } = EmailSchema.safeParse(word);
-      if (email) return email;
-    }
+  for (const word of texts.join(' ').split(/[\s,;:<>]+/, MAX_EMAIL_WORD_COUNT)) {
+    const { data: email } = EmailSchema.safeParse(word);
+    if (email) return email;
   }
   if (texts.length > 0) source.warnings.push(createIssue('email_invalid', 'email', texts[0]));
   return null;
@@ -104,7 +104,7 @@ function readDoNotCall(source) {
 
 /** A rounded id such as "1.01E+08" is rejected, since it would match several people. */
 function parseCrmId(text) {
-  const id = text.replace(/[.,]0{1,2}$/, '').replace(/(?<=\d),(?=\d{3})/g, '');
+  const id = text.replace(/[.,]0{1,2}$/, '').replace(/(?<=\d)[,. ](?=\d{3}\b)/g, '');
   return CRM_ID_PATTERN.test(id) && !/^0+$/.test(id) ? id : null;
 }
 
@@ -119,8 +119,10 @@ function readExternalRefs(source) {
 
 function readValues(source, phones) {
   const historyText = getTexts(source, 'historyText').join('\n');
+  const { firstName, lastName } = readName(source);
   return {
-    ...readName(source),
+    firstName,
+    lastName,
     phones,
     email: readEmail(source),
     employer: readDetail(source, 'employer'),
@@ -170,7 +172,7 @@ export function parseRows({ headers, records }, mapping, country) {
   return records.map(({ row, cells: rawCells }) => {
     const cells = mapping.map((field, index) => cleanCell(rawCells[index], field));
     const { phones, phoneIssues } = readPhones(cells, phoneColumns, country);
-    const warnings = [...phoneIssues];
+    const warnings = phoneIssues.slice(0, LIMITS.maxPhoneCount);
     const values = readValues({ cells, layout, warnings }, phones);
     const error = hasShiftedCells(rawCells, layout)
       ? createIssue('extra_cells')

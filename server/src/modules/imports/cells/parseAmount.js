@@ -18,7 +18,7 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
  */
 export function parseAmount(text) {
   if (text.length > MAX_TEXT_LENGTH) return { errorCode: 'ask_unreadable' };
-  const amountText = text.toLowerCase().replace(CURRENCY_PATTERN, '');
+  const amountText = text.normalize('NFKC').toLowerCase().replace(CURRENCY_PATTERN, '');
   const numberText = amountText.replace(/\s?k$/, '');
   if (AMBIGUOUS_PATTERN.test(numberText)) return { errorCode: 'ask_ambiguous' };
   const match = NUMBER_PATTERNS.map((pattern) => pattern.exec(numberText)).find(Boolean);

@@ -5,6 +5,7 @@ const MAX_CELL_LENGTH = 400;
 const LOCAL_NUMBER_DIGIT_COUNT = 7;
 const MIN_DIGIT_COUNT_OF_TWO_NUMBERS = 20;
 
+const PLAIN_US_PATTERN = /^(?:\+?1[ .-]?)?\(?([2-9]\d\d)\)?[ .-]?(\d{3})[ .-]?(\d{4})$/;
 const SCIENTIFIC_PATTERN = /^\+?(\d)(?:[.,](\d+))?e\+?(\d{1,2})$/i;
 // A spreadsheet's number format: "3125550142.0" or "3,125,550,142".
 const NUMERIC_PATTERN = /^(\+?\d{7,15}|\d{1,3}(?:,\d{3}){3})(?:[.,]0+)?$/;
@@ -53,6 +54,10 @@ function parseNumber(text, country) {
  * `phone_no_area_code`, `phone_rounded` or `phone_invalid`. `label` is a word such as "cell" beside the number.
  */
 export function parsePhoneCell(cell, country) {
+  // Most cells hold one plain US number. `parsePhone` gives the same result, but is a fifth of an import's time.
+  const plainMatch = country === 'US' && PLAIN_US_PATTERN.exec(cell);
+  if (plainMatch) return [{ e164: `+1${plainMatch.slice(1).join('')}`, extension: null }];
+
   if (cell.length > MAX_CELL_LENGTH) return [{ text: cell, errorCode: 'phone_invalid' }];
   const text = restoreDigits(cell.replace(/\s/g, (space) => (space === '\n' ? space : ' ')));
   if (SCIENTIFIC_PATTERN.test(text)) return [{ text, errorCode: 'phone_rounded' }];
