@@ -1,0 +1,106 @@
+import { buildAttempt, buildCall, buildSession } from './records.fake';
+
+const createPage = (items) => ({ items, nextCursor: null });
+const findById = (items, id) => items.find((item) => item.id === id);
+
+/** Returns a handler for each `operationId`. They only read and store `records`; see `createRecords`. */
+export function createDefaultHandlers(records) {
+  const deletedCalls = [];
+  const getCredentials = () => ({ token: 'fake-token', user: records.user });
+  const findContact = (id) => records.calls.find((call) => call.contactId === id).contact;
+  const listContacts = () => [
+    ...new Map(records.calls.map((call) => [call.contactId, call.contact])).values(),
+  ];
+
+  function upsertAttempt(id, callId, fields) {
+    if (!findById(records.attempts, id))
+      records.attempts.push(buildAttempt(findById(records.calls, callId), { id }));
+    return Object.assign(findById(records.attempts, id), fields);
+  }
+
+  function transferCall(id, source, target) {
+    const index = source.findIndex((call) => call.id === id);
+    if (index !== -1) target.push(...source.splice(index, 1));
+  }
+
+  function listCalls({ query: { sessionId, contactIds } }) {
+    const isSelected = (call) =>
+      contactIds ? contactIds.includes(call.contactId) : (call.sessionId ?? 'none') === sessionId;
+    return createPage(records.calls.filter(isSelected));
+  }
+
+  return {
+    getHealth: () => ({ status: 'ok' }),
+    getCapabilities: () => records.capabilities,
+
+    signUp: () => undefined,
+    requestPasswordReset: () => undefined,
+    signOut: () => undefined,
+    signIn: getCredentials,
+    verifyEmail: getCredentials,
+    resetPassword: getCredentials,
+
+    listCampaigns: () => createPage(records.campaigns),
+    listMembers: () => createPage(records.members),
+    getHome: () => records.home,
+
+    listSessions: ({ query }) =>
+      createPage(
+        records.sessions.filter((session) => (session.status === 'done') === (query.period === 'past')),
+      ),
+    getSession: ({ id }) => findById(records.sessions, id),
+    createSession({ body: { callIds = [], ...fields } }) {
+      const session = buildSession(fields);
+      records.sessions.push(session);
+      for (const callId of callIds) findById(records.calls, callId).sessionId = session.id;
+      return session;
+    },
+    startSession: ({ id }) => Object.assign(findById(records.sessions, id), { status: 'active' }),
+    finishSession: ({ id }) => Object.assign(findById(records.sessions, id), { status: 'done' }),
+
+    listCalls,
+    createCall({ body: { contactId, contact, isDuplicatePhoneAllowed, ...fields } }) {
+      const call = buildCall({ ...fields, contact: contactId ? findContact(contactId) : contact });
+      records.calls.push(call);
+      return call;
+    },
+    updateCall: ({ id, body }) => Object.assign(findById(records.calls, id), body),
+    deleteCall: ({ id }) => transferCall(id, records.calls, deletedCalls),
+    restoreCall({ id }) {
+      transferCall(id, deletedCalls, records.calls);
+      return findById(records.calls, id);
+    },
+    assignCalls({ body }) {
+      for (const callId of body.callIds) findById(records.calls, callId).sessionId = body.sessionId;
+    },
+
+    listContacts: () => createPage(listContacts()),
+    getContact: ({ id }) => findContact(id),
+    updateContact({ id, body }) {
+      const contact = findContact(id);
+      return Object.assign(contact, buildCall({ contact: { ...contact, ...body } }).contact);
+    },
+    markDoNotCall({ id }) {
+      findContact(id).doNotCall = true;
+    },
+    listContactAttempts: ({ id }) =>
+      createPage(records.attempts.filter((attempt) => attempt.contactId === id && attempt.outcome)),
+
+    dialCall: ({ id, body: { attemptId, channel = 'app', e164 = null } }) => ({
+      attempt: upsertAttempt(attemptId, id, { channel, e164, state: 'connecting', endedAt: null }),
+      audio: { conferenceId: attemptId },
+    }),
+    getAttempt: ({ id }) => findById(records.attempts, id),
+    hangUpAttempt: ({ id }) =>
+      upsertAttempt(id, null, {
+        state: 'ended',
+        endReason: 'caller_hangup',
+        endedAt: new Date().toISOString(),
+      }),
+    discardAttempt: () => undefined,
+    saveResult: ({ id, body: { revision = 1, ...result } }) => ({
+      attempt: upsertAttempt(id, result.callId, { ...result, revision }),
+      call: findById(records.calls, result.callId),
+    }),
+  };
+}

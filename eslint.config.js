@@ -1,0 +1,32 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+module.exports = defineConfig([
+  // The server has its own configuration.
+  globalIgnores([
+    'server/',
+    'src/api/generated/',
+    '**/dist/',
+    '**/.expo/',
+    'android/',
+    'ios/',
+    'test-results/',
+  ]),
+  expoConfig,
+  {
+    rules: {
+      'import/named': 'error',
+      'no-console': 'error',
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['scripts/**', 'e2e/**', '**/*.config.js'],
+    languageOptions: { globals: globals.node },
+    rules: { 'no-console': 'off' },
+  },
+]);

@@ -1,0 +1,11 @@
+const defineProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
+});
+
+module.exports = { projects: [defineProject('ios'), defineProject('android')], testTimeout: 60_000 };

@@ -1,0 +1,30 @@
+import { connectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
+import { filePicker } from './filePicker';
+import { haptics } from './haptics';
+import { phoneDialer } from './phoneDialer';
+import { systemSettings } from './systemSettings';
+import { tokenStorage } from './tokenStorage';
+
+/**
+ * Returns the `adapters` of `App` for a phone.
+ *
+ * `callAudio` carries the audio of a call that the server places. If it is null, calls use `phoneDialer`.
+ * Its interface is `requestMicrophone()` (resolves to a boolean), `connect(audio)`, `disconnect()`,
+ * `setMuted(isMuted)` and `setSpeakerOn(isSpeakerOn)`.
+ */
+export function createNativeAdapters({ apiUrl }) {
+  if (!apiUrl)
+    throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address when the app is built");
+  return {
+    transport: { apiUrl, httpAdapter: 'xhr', openSocket: (url) => new WebSocket(url) },
+    callAudio: null,
+    connectivity,
+    DateTimePicker,
+    filePicker,
+    haptics,
+    phoneDialer,
+    systemSettings,
+    tokenStorage,
+  };
+}

@@ -1,0 +1,2538 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the server reaches its database */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/capabilities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Report the optional services. Without telephony, the app uses the phone's own dialer */
+        get: operations["getCapabilities"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-up": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Email a confirmation code, or a notice if the account exists. Repeat it to send a new code */
+        post: operations["signUp"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify-email": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Confirm the sign-up that was made with `password`. Field codes: `wrong_code`, `expired_code` */
+        post: operations["verifyEmail"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-in": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Get an auth token. A wrong email or password is a 401 `invalid_credentials` */
+        post: operations["signIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/password-reset": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Email a password reset code if the account exists */
+        post: operations["requestPasswordReset"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/password-reset/confirm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Set a password, revoke all auth tokens and sign in. Field codes: `wrong_code`, `expired_code` */
+        post: operations["resetPassword"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revoke the request's auth token */
+        post: operations["signOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the signed-in user */
+        get: operations["getUser"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the user's campaigns by name */
+        get: operations["listCampaigns"];
+        put?: never;
+        /** Create a campaign that the user owns. `callerIdE164` is normalized and starts unverified */
+        post: operations["createCampaign"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a campaign with the user's role */
+        get: operations["getCampaign"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the active members by name */
+        get: operations["listMembers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/caller-id/code-call": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Speak a code to `callerIdE164`, by default the campaign's number. A verified number stays in force. Codes: 409 `telephony_unavailable`, 502 `code_call_failed`. Field code: `unsupported_number` */
+        post: operations["placeCodeCall"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/caller-id/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Make the number of the latest code call the verified caller ID. Code: 409 `caller_id_taken`. Field codes: `wrong_code`, `expired_code` */
+        post: operations["verifyCallerId"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/home": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get today's figures for the user's role */
+        get: operations["getHome"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/contacts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List contacts by name. `search` matches word prefixes of name, email, employer and phone */
+        get: operations["listContacts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/contacts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a contact */
+        get: operations["getContact"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Change the given fields of a contact */
+        patch: operations["updateContact"];
+        trace?: never;
+    };
+    "/contacts/{id}/do-not-call": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Opt out every number of a contact */
+        put: operations["markDoNotCall"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List call-time sessions */
+        get: operations["listSessions"];
+        put?: never;
+        /** Create a call-time session and attach calls to it */
+        post: operations["createSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a session with its totals */
+        get: operations["getSession"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{id}/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Make a session active and add the principal's due callbacks to it */
+        post: operations["startSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{id}/finish": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark a session as done */
+        post: operations["finishSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{id}/carry-forward": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Finish a session and move its remaining calls to the principal's next one, which is returned */
+        post: operations["carrySessionForward"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/calls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List calls in list order */
+        get: operations["listCalls"];
+        put?: never;
+        /** Add a call for a new or an existing contact. A known number is a 409 `duplicate_phone` */
+        post: operations["createCall"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/call-assignments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Move calls to the end of a session, or out of their session */
+        post: operations["assignCalls"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calls/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a call */
+        get: operations["getCall"];
+        put?: never;
+        post?: never;
+        /** Delete a call. Its attempts and pledges are kept */
+        delete: operations["deleteCall"];
+        options?: never;
+        head?: never;
+        /** Change the given fields of a call */
+        patch: operations["updateCall"];
+        trace?: never;
+    };
+    "/calls/{id}/position": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Reorder a call within its session. No effect if `afterCallId` has left the session */
+        put: operations["moveCall"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calls/{id}/restore": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Undo the deletion of a call */
+        post: operations["restoreCall"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calls/{id}/dial": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start an attempt. 409 codes: `do_not_call`, `outside_calling_hours`, `caller_id_unverified`, `telephony_unavailable`, `caller_busy`, `contact_busy` */
+        post: operations["dialCall"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an attempt with its live state and result */
+        get: operations["getAttempt"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts/{id}/hang-up": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End a live attempt */
+        post: operations["hangUpAttempt"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts/{id}/discard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End an attempt without a result. No effect on a saved result */
+        post: operations["discardAttempt"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts/{id}/result": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save or correct a result. Idempotent; a different result at a stale revision is a 409 `result_conflict` */
+        put: operations["saveResult"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/contacts/{id}/attempts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a contact's results, latest first */
+        get: operations["listContactAttempts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Import contacts and calls from a CSV file. Refusals, with their `details`: 413 `body_too_large` (maxByteCount, byteCount); 422 `too_many_rows` (maxRowCount, rowCount), `too_many_columns` (maxColumnCount, columnCount), `invalid_encoding`, `not_csv`, `invalid_quotes` (row), `no_rows`, `mapping_incomplete` (missingFields) */
+        post: operations["createImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        Health: {
+            /** @enum {string} */
+            status: "ok";
+        };
+        Error: {
+            error: {
+                code: string;
+                message: string;
+                fields?: {
+                    [key: string]: string;
+                };
+                details?: {
+                    [key: string]: unknown;
+                };
+            };
+        };
+        Capabilities: {
+            hasTelephony: boolean;
+        };
+        SignUpInput: {
+            displayName: string;
+            /** Format: email */
+            email: string;
+            password: string;
+        };
+        Credentials: {
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        User: {
+            /** Format: uuid */
+            id: string;
+            email: string;
+            displayName: string;
+        };
+        VerifyEmailInput: {
+            /** Format: email */
+            email: string;
+            code: string;
+            password: string;
+        };
+        SignInInput: {
+            /** Format: email */
+            email: string;
+            password: string;
+        };
+        PasswordResetRequest: {
+            /** Format: email */
+            email: string;
+        };
+        PasswordResetInput: {
+            /** Format: email */
+            email: string;
+            code: string;
+            password: string;
+        };
+        CampaignPage: {
+            items: components["schemas"]["Campaign"][];
+            nextCursor: string | null;
+        };
+        Campaign: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            timeZone: string;
+            country: string;
+            callerIdE164: string;
+            callerIdVerified: boolean;
+            /** Format: uuid */
+            ownerId: string;
+            /** @enum {string} */
+            role: "owner" | "principal" | "staff";
+        };
+        CampaignInput: {
+            name: string;
+            timeZone: string;
+            callerIdE164: string;
+            /** @default US */
+            country: string;
+        };
+        MemberPage: {
+            items: components["schemas"]["Member"][];
+            nextCursor: string | null;
+        };
+        Member: {
+            /** Format: uuid */
+            userId: string;
+            displayName: string;
+            /** @enum {string} */
+            role: "owner" | "principal" | "staff";
+        };
+        CodeCallInput: {
+            callerIdE164?: string;
+        };
+        CallerIdCodeInput: {
+            code: string;
+        };
+        Home: {
+            /**
+             * Format: date
+             * @description Today in the campaign's time zone
+             */
+            date: string;
+            hasCalls: boolean;
+            /** @description The user's connected attempt that has no result */
+            unfinishedAttempt: components["schemas"]["Attempt"] | null;
+            /** @description The user's own figures. For an owner, present if they have a session or the campaign has no principal */
+            principal: {
+                /** Format: uuid */
+                nextSessionId: string | null;
+                queueCount: number;
+                pledgedTodayCents: number;
+                raisedTodayCents: number;
+            } | null;
+            /** @description The campaign's figures, for the owner and staff */
+            staff: {
+                liveCalls: components["schemas"]["LiveCall"][];
+                unassignedCallCount: number;
+                pledgedTodayCents: number;
+                raisedTodayCents: number;
+            } | null;
+        };
+        Attempt: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campaignId: string;
+            /** Format: uuid */
+            callId: string;
+            /** Format: uuid */
+            contactId: string;
+            /** Format: uuid */
+            sessionId: string | null;
+            /** Format: uuid */
+            principalId: string | null;
+            /**
+             * Format: uuid
+             * @description The user who dialed or logged the call
+             */
+            callerId: string | null;
+            callerName: string | null;
+            /** @enum {string} */
+            channel: "app" | "device" | "logged";
+            e164: string | null;
+            /** @enum {string} */
+            state: "connecting" | "ringing" | "connected" | "ended" | "failed";
+            /** @enum {string|null} */
+            endReason: "caller_hangup" | "contact_hangup" | "no_answer" | "busy" | "invalid_number" | "error" | null;
+            isMachineDetected: boolean;
+            /** Format: date-time */
+            startedAt: string;
+            /** Format: date-time */
+            connectedAt: string | null;
+            /** Format: date-time */
+            endedAt: string | null;
+            durationSec: number;
+            /** @enum {string|null} */
+            outcome: "pledged" | "declined" | "callback" | "no_answer" | "voicemail" | "wrong_number" | "refused" | null;
+            /** Format: uuid */
+            pledgeId: string | null;
+            pledgeCents: number | null;
+            /** Format: date */
+            pledgeDate: string | null;
+            isPaid: boolean;
+            /** Format: date-time */
+            callbackAt: string | null;
+            notes: string;
+            /** @description 0 until a result is saved */
+            revision: number;
+        };
+        LiveCall: {
+            /** Format: uuid */
+            attemptId: string;
+            /** Format: uuid */
+            callId: string;
+            /** Format: uuid */
+            sessionId: string | null;
+            contactName: string;
+            callerName: string | null;
+            askCents: number | null;
+            /** Format: date-time */
+            connectedAt: string | null;
+        };
+        ContactPage: {
+            items: components["schemas"]["Contact"][];
+            nextCursor: string | null;
+        };
+        Contact: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campaignId: string;
+            firstName: string;
+            lastName: string;
+            phones: components["schemas"]["Phone"][];
+            email: string | null;
+            employer: string | null;
+            occupation: string | null;
+            city: string | null;
+            state: string | null;
+            timeZone: string | null;
+            historyText: string | null;
+            externalRefs: {
+                /** @enum {string} */
+                system: "ngp8" | "ngp7" | "campaigndeputy";
+                externalId: string;
+            }[];
+            hasVoicemailConsent: boolean;
+            doNotCall: boolean;
+            openPledge: {
+                /** Format: uuid */
+                id: string;
+                amountCents: number;
+                balanceCents: number;
+                /** Format: date */
+                dueDate: string;
+            } | null;
+            lastResult: components["schemas"]["ResultSummary"] | null;
+        };
+        Phone: {
+            label: string;
+            e164: string;
+            extension: string | null;
+            isWrongNumber: boolean;
+            /** @description Calling hours must hold in each of these zones */
+            timeZones: string[];
+        };
+        ResultSummary: {
+            /** Format: uuid */
+            attemptId: string;
+            /** @enum {string} */
+            outcome: "pledged" | "declined" | "callback" | "no_answer" | "voicemail" | "wrong_number" | "refused";
+            pledgeCents: number | null;
+            notes: string;
+            /** Format: date-time */
+            startedAt: string;
+        };
+        ContactPatch: {
+            firstName?: string;
+            lastName?: string;
+            phones?: components["schemas"]["PhoneInput"][];
+            /** Format: email */
+            email?: string | null;
+            employer?: string | null;
+            occupation?: string | null;
+            city?: string | null;
+            state?: string | null;
+            timeZone?: string | null;
+            historyText?: string | null;
+        };
+        PhoneInput: {
+            /** @default Phone */
+            label: string;
+            /** @description Any common spelling; normalized by the server */
+            e164: string;
+            extension?: string | null;
+            /** @description If omitted, the stored flag of this number is kept */
+            isWrongNumber?: boolean;
+        };
+        SessionPage: {
+            items: components["schemas"]["Session"][];
+            nextCursor: string | null;
+        };
+        Session: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campaignId: string;
+            title: string;
+            /** Format: uuid */
+            principalId: string | null;
+            principalName: string | null;
+            /** Format: date-time */
+            startAt: string;
+            durationMin: number;
+            reminderOffsetsMin: number[];
+            /** @enum {string} */
+            status: "scheduled" | "active" | "done" | "cancelled";
+            callCount: number;
+            /** @description Calls with at least one result */
+            calledCount: number;
+            /** @description Pending calls, without do-not-call contacts */
+            pendingCount: number;
+            pendingAskCents: number;
+            attemptCount: number;
+            /** @description Results with the outcome pledged, declined or callback */
+            conversationCount: number;
+            talkSec: number;
+            pledgeCount: number;
+            pledgedCents: number;
+        };
+        SessionInput: {
+            /**
+             * Format: uuid
+             * @description Makes the request idempotent
+             */
+            id?: string;
+            title: string;
+            /**
+             * Format: uuid
+             * @description Default: the user; for staff, the campaign's first principal
+             */
+            principalId?: string;
+            /**
+             * Format: date-time
+             * @description If omitted, the session is active and starts now
+             */
+            startAt?: string;
+            /** @default 60 */
+            durationMin: number;
+            /** @default [] */
+            callIds: string[];
+        };
+        CallPage: {
+            items: components["schemas"]["Call"][];
+            nextCursor: string | null;
+        };
+        Call: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campaignId: string;
+            /** Format: uuid */
+            sessionId: string | null;
+            /** Format: uuid */
+            principalId: string | null;
+            /** Format: uuid */
+            contactId: string;
+            /** @description Sort key within a list; not consecutive */
+            position: number;
+            askCents: number | null;
+            /** @enum {string} */
+            priority: "high" | "normal" | "low";
+            prepNotes: string;
+            /** @enum {string} */
+            status: "pending" | "in_progress" | "completed" | "skipped" | "voicemail_left" | "failed";
+            /** @description Number of attempts with a result */
+            attempts: number;
+            /** Format: date-time */
+            callbackAt: string | null;
+            /** @enum {string} */
+            source: "manual" | "csv" | "extension";
+            /** Format: date-time */
+            updatedAt: string;
+            lastResult: components["schemas"]["ResultSummary"] | null;
+            contact: components["schemas"]["Contact"];
+        };
+        CallInput: {
+            /**
+             * Format: uuid
+             * @description Makes the request idempotent
+             */
+            id?: string;
+            /** Format: uuid */
+            sessionId?: string | null;
+            /** Format: uuid */
+            contactId?: string;
+            contact?: components["schemas"]["ContactInput"];
+            isDuplicatePhoneAllowed?: boolean;
+            askCents?: number | null;
+            /** @enum {string} */
+            priority?: "high" | "normal" | "low";
+            prepNotes?: string;
+        };
+        ContactInput: {
+            firstName: string;
+            lastName: string;
+            phones: components["schemas"]["PhoneInput"][];
+            /** Format: email */
+            email?: string | null;
+            employer?: string | null;
+            occupation?: string | null;
+            city?: string | null;
+            state?: string | null;
+            timeZone?: string | null;
+            historyText?: string | null;
+        };
+        CallAssignment: {
+            callIds: string[];
+            /** Format: uuid */
+            sessionId: string | null;
+        };
+        CallPatch: {
+            askCents?: number | null;
+            /** @enum {string} */
+            priority?: "high" | "normal" | "low";
+            prepNotes?: string;
+            /**
+             * @description Skips a pending call or reverts a skip. Ignored for a call in any other status
+             * @enum {string}
+             */
+            status?: "skipped" | "pending";
+        };
+        CallMove: {
+            position: number;
+            /** @description If true, every position changed */
+            isListRenumbered: boolean;
+        };
+        CallPosition: {
+            /**
+             * Format: uuid
+             * @description null moves the call to the top
+             */
+            afterCallId: string | null;
+        };
+        Dial: {
+            attempt: components["schemas"]["Attempt"];
+            /** @description Passed unchanged to the app's audio adapter */
+            audio: {
+                [key: string]: unknown;
+            } | null;
+        };
+        DialInput: {
+            /**
+             * Format: uuid
+             * @description Makes the request idempotent
+             */
+            attemptId?: string;
+            /** @description Default: the contact's first number that is not flagged as wrong */
+            e164?: string;
+            /**
+             * @default app
+             * @enum {string}
+             */
+            channel: "app" | "device";
+            /** @default false */
+            isOutsideHoursConfirmed: boolean;
+        };
+        SavedResult: {
+            attempt: components["schemas"]["Attempt"];
+            /** @description null if the call was deleted or reassigned */
+            call: components["schemas"]["Call"] | null;
+        };
+        ResultInput: {
+            /** Format: uuid */
+            callId: string;
+            /** @enum {string} */
+            outcome: "pledged" | "declined" | "callback" | "no_answer" | "voicemail" | "wrong_number" | "refused";
+            /** @default 1 */
+            revision: number;
+            /** @description With `pledgeId`, the pledge's new total */
+            pledgeCents?: number | null;
+            /**
+             * Format: date
+             * @description When the donor expects to pay. Default: the day of the call
+             */
+            pledgeDate?: string | null;
+            /**
+             * Format: uuid
+             * @description An open pledge to update instead of creating one
+             */
+            pledgeId?: string | null;
+            /**
+             * @description The donor gave on the call
+             * @default false
+             */
+            isPaid: boolean;
+            /** Format: date-time */
+            callbackAt?: string | null;
+            /** @description If omitted, the stored notes are kept */
+            notes?: string;
+            /**
+             * Format: date-time
+             * @description For a call that was not dialed. Default: now
+             */
+            startedAt?: string;
+            /** @description For a call on the `device` or `logged` channel */
+            durationSec?: number;
+            /** @description For a call that was not dialed */
+            e164?: string | null;
+        };
+        AttemptPage: {
+            items: components["schemas"]["Attempt"][];
+            nextCursor: string | null;
+        };
+        ImportBatch: {
+            /**
+             * Format: uuid
+             * @description null for a dry run
+             */
+            id: string | null;
+            fileName: string;
+            /** Format: uuid */
+            sessionId: string | null;
+            /** @description Without title, header and empty rows */
+            rowsTotal: number;
+            /** @description `newCount` + `updatedCount` */
+            rowsOk: number;
+            /** @description Rows that create a contact */
+            newCount: number;
+            /** @description Rows that match a stored contact or an earlier row */
+            updatedCount: number;
+            skippedCount: number;
+            /** @description One for each skipped row */
+            errors: components["schemas"]["ImportIssue"][];
+            /** @description About rows that are imported */
+            warnings: components["schemas"]["ImportIssue"][];
+            columns: components["schemas"]["ImportColumn"][];
+            /** @description Required fields without a column. If there is one, all rows are skipped and `errors` is empty */
+            missingFields: ("firstName" | "lastName" | "phone")[];
+            /** @description The first 5 rows */
+            previewRows: components["schemas"]["ImportPreviewRow"][];
+            nameConflicts: components["schemas"]["ImportNameConflict"][];
+            /** @description The pending calls of the rows, in file order. Empty for a dry run */
+            callIds: string[];
+        };
+        ImportIssue: {
+            /** @description The row number that a spreadsheet shows */
+            row: number;
+            /** @description The name in the row; can be empty */
+            name: string;
+            code: string;
+            field: components["schemas"]["ImportField"] | null;
+            /** @description Text for the user */
+            reason: string;
+        };
+        /** @enum {string} */
+        ImportField: "firstName" | "lastName" | "fullName" | "phone" | "phoneLabel" | "phoneExtension" | "email" | "employer" | "occupation" | "city" | "state" | "timeZone" | "historyText" | "ask" | "priority" | "prepNotes" | "extraNotes" | "doNotCall" | "voicemailConsent" | "ngp8Id" | "ngp7Id" | "campaignDeputyId";
+        ImportColumn: {
+            index: number;
+            /** @description "Column 3" if the file gives none */
+            header: string;
+            field: components["schemas"]["ImportField"] | null;
+        };
+        ImportPreviewRow: {
+            /** @description The row number that a spreadsheet shows */
+            row: number;
+            /** @description One for each column */
+            cells: string[];
+            values: components["schemas"]["ImportValues"];
+            /** @enum {string} */
+            action: "new" | "updated" | "skipped";
+        };
+        ImportValues: {
+            firstName: string | null;
+            lastName: string | null;
+            phones: {
+                label: string;
+                e164: string;
+                extension: string | null;
+            }[];
+            email: string | null;
+            employer: string | null;
+            occupation: string | null;
+            city: string | null;
+            state: string | null;
+            timeZone: string | null;
+            historyText: string | null;
+            externalRefs: {
+                /** @enum {string} */
+                system: "ngp8" | "ngp7" | "campaigndeputy";
+                externalId: string;
+            }[];
+            doNotCall: boolean;
+            hasVoicemailConsent: boolean | null;
+            askCents: number | null;
+            /** @enum {string|null} */
+            priority: "high" | "normal" | "low" | null;
+            prepNotes: string | null;
+        };
+        ImportNameConflict: {
+            /** @description The row number that a spreadsheet shows */
+            row: number;
+            name: string;
+            e164: string;
+            existingName: string;
+            /** @description The earlier row with `existingName`; null for a stored contact */
+            existingRow: number | null;
+            /** @enum {string} */
+            resolution: "update" | "separate";
+        };
+        ImportInput: {
+            /** Format: binary */
+            file: string;
+            /** @description JSON array with an ImportField, or null to ignore the column, at each column index. Several columns can have the same field. Default: the suggested mapping */
+            mapping?: string;
+            /**
+             * Format: uuid
+             * @description If omitted, the calls are in no session
+             */
+            sessionId?: string;
+            /**
+             * @description `true` reports the result and stores nothing
+             * @enum {string}
+             */
+            dryRun?: "true" | "false";
+            /**
+             * @description For rows whose phone belongs to a different name. Default: `update`
+             * @enum {string}
+             */
+            conflictResolution?: "update" | "separate";
+            /** @description JSON object that overrides `conflictResolution` by row number: `{"7":"separate"}` */
+            rowResolutions?: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getCapabilities: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Capabilities"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    signUp: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignUpInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    verifyEmail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerifyEmailInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Credentials"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    signIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Credentials"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    requestPasswordReset: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordResetRequest"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    resetPassword: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordResetInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Credentials"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    signOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listCampaigns: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CampaignInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Campaign"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Campaign"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listMembers: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MemberPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    placeCodeCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeCallInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    verifyCallerId: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallerIdCodeInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Campaign"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getHome: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Home"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listContacts: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+                search?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ContactPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getContact: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Contact"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    updateContact: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ContactPatch"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Contact"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    markDoNotCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listSessions: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+                /** @description `open`: scheduled and active, earliest first. `past`: done and cancelled, latest first */
+                period?: "open" | "past";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SessionInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    startSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    finishSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    carrySessionForward: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listCalls: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+                /** @description `none` selects the pending and skipped calls that are in no session */
+                sessionId?: string | "none";
+                /** @description Comma-separated contact ids */
+                contactIds?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CallPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Call"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    assignCalls: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallAssignment"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Call"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    deleteCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    updateCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallPatch"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Call"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moveCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallPosition"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CallMove"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    restoreCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Call"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    dialCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DialInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Dial"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getAttempt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attempt"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    hangUpAttempt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attempt"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    discardAttempt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    saveResult: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ResultInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedResult"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listContactAttempts: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AttemptPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["ImportInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportBatch"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,22 @@
+/** The `sessionId` of the list of calls that are in no session. */
+export const NO_SESSION_ID = 'none';
+
+// Stored with the persisted cache: after changing a key's shape, raise CACHE_VERSION in queryPersistence.js.
+export const queryKeys = {
+  capabilities: () => ['capabilities'],
+  campaigns: () => ['campaigns'],
+  campaign: (campaignId) => ['campaign', campaignId],
+  home: (campaignId) => ['campaign', campaignId, 'home'],
+  members: (campaignId) => ['campaign', campaignId, 'members'],
+  sessions: (campaignId) => ['campaign', campaignId, 'sessions'],
+  openSessions: (campaignId) => ['campaign', campaignId, 'sessions', 'open'],
+  pastSessions: (campaignId) => ['campaign', campaignId, 'sessions', 'past'],
+  session: (campaignId, sessionId) => ['campaign', campaignId, 'sessions', sessionId],
+  callLists: (campaignId) => ['campaign', campaignId, 'calls'],
+  /** `filter` is `{ sessionId }` or `{ contactId }`. */
+  callList: (campaignId, filter) => ['campaign', campaignId, 'calls', filter],
+  contacts: (campaignId) => ['campaign', campaignId, 'contacts'],
+  contactSearch: (campaignId, search) => ['campaign', campaignId, 'contacts', 'search', search],
+  contactAttempts: (campaignId, contactId) => ['campaign', campaignId, 'contacts', 'attempts', contactId],
+  attempt: (campaignId, attemptId) => ['campaign', campaignId, 'attempt', attemptId],
+};

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { createEventHandler } from '../api/createEventHandler';
+import { connectLiveSocket } from '../api/liveSocket';
+import { refreshQueries } from '../api/queryCache';
+import { queryKeys } from '../api/queryKeys';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { useWorkspace } from '../contexts/WorkspaceContext';
+import { subscribeToReconnect } from '../stores/connectionStore';
+import { handleTokenRejected, useCredentialsStore } from '../stores/credentialsStore';
+
+/** Keeps the cached data of a campaign current through the server's WebSocket. */
+export function useLiveUpdates(campaignId) {
+  const { transport } = useAdapters();
+  const { queryClient, writeQueue, queryPersistence } = useWorkspace();
+
+  useEffect(() => {
+    const socket = connectLiveSocket({
+      transport,
+      campaignId,
+      token: useCredentialsStore.getState().token,
+      onEvent: createEventHandler({ queryClient, writeQueue, campaignId }),
+      onTokenRejected: handleTokenRejected,
+      onAccessLost: () => refreshQueries(queryClient, { queryKey: queryKeys.campaigns() }),
+    });
+    const unsubscribe = subscribeToReconnect(socket.reconnect);
+    // In the background, timers stop and the system may close the socket or kill the app.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return queryPersistence.flush();
+      socket.reconnect();
+      writeQueue.uploadWrites();
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+      socket.disconnect();
+    };
+  }, [transport, campaignId, queryClient, writeQueue, queryPersistence]);
+}

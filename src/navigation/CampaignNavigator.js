@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { CampaignSync } from '../components/workspace/CampaignSync';
+import { AddCallPage } from '../pages/Calls/AddCallPage';
+import { CallDetailPage } from '../pages/Calls/CallDetailPage';
+import { CallListPage } from '../pages/Calls/CallListPage';
+import { CallerIdPage } from '../pages/Campaigns/CallerIdPage';
+import { CampaignPickerPage } from '../pages/Campaigns/CampaignPickerPage';
+import { CreateCampaignPage } from '../pages/Campaigns/CreateCampaignPage';
+import { ContactSearchPage } from '../pages/Contacts/ContactSearchPage';
+import { DialerPage } from '../pages/Dialer/DialerPage';
+import { ResultPage } from '../pages/Dialer/ResultPage';
+import { ImportPage } from '../pages/Import/ImportPage';
+import { NewSessionPage } from '../pages/Sessions/NewSessionPage';
+import { SessionSummaryPage } from '../pages/Sessions/SessionSummaryPage';
+import { UnsentChangesPage } from '../pages/Sync/UnsentChangesPage';
+import { clearFeedback } from '../stores/feedbackStore';
+import { SidebarNavigator } from './SidebarNavigator';
+import { StackContainer, StackScreen } from './StackContainer';
+
+/** The pages of the selected campaign. Each page documents its route parameters. */
+export function CampaignNavigator() {
+  useEffect(() => clearFeedback, []);
+
+  return (
+    <>
+      <CampaignSync />
+      <StackContainer>
+        <StackScreen name="Main" component={SidebarNavigator} />
+        <StackScreen name="CallList" component={CallListPage} />
+        <StackScreen name="CallDetail" component={CallDetailPage} />
+        <StackScreen name="AddCall" component={AddCallPage} />
+        <StackScreen name="ContactSearch" component={ContactSearchPage} />
+        <StackScreen name="NewSession" component={NewSessionPage} />
+        <StackScreen name="SessionSummary" component={SessionSummaryPage} />
+        <StackScreen name="Dialer" component={DialerPage} options={{ gestureEnabled: false }} />
+        <StackScreen name="Result" component={ResultPage} />
+        <StackScreen name="Import" component={ImportPage} />
+        <StackScreen name="UnsentChanges" component={UnsentChangesPage} />
+        <StackScreen name="CampaignPicker" component={CampaignPickerPage} />
+        <StackScreen name="CreateCampaign" component={CreateCampaignPage} />
+        <StackScreen name="CallerId" component={CallerIdPage} />
+      </StackContainer>
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../components/common/Page';
+
+export function SignUpPage() {
+  return <Page title="SignUp" />;
+}

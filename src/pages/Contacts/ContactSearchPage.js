@@ -1,0 +1,5 @@
+import { Page } from '../../components/common/Page';
+
+export function ContactSearchPage() {
+  return <Page title="ContactSearch" />;
+}

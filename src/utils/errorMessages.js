@@ -1,0 +1,53 @@
+import { pluralize } from './numbers';
+
+const DEFAULT_MESSAGE = 'Something went wrong. Try again in a moment.';
+
+const ERROR_MESSAGES = {
+  network_error: "Pledgeline can't reach the server. Check your connection and try again.",
+  timeout: "The server didn't answer in time. Check your connection and try again.",
+  invalid_credentials: "That email and password don't match. Check both and try again.",
+  forbidden: "Your role in this campaign doesn't allow that. Ask the campaign's owner.",
+  not_found: 'This is no longer available to you. It may have been deleted or given to someone else.',
+  validation_failed: "Some of the details weren't accepted. Check them and try again.",
+  body_too_large: 'That is too much to send at once.',
+  caller_id_taken: 'Another campaign already uses this number as its caller ID.',
+  caller_id_unverified: "The campaign's caller ID isn't verified yet.",
+  code_call_failed: "We couldn't call that number. Check it and try again.",
+  telephony_unavailable: "This server isn't set up to place calls.",
+  do_not_call: 'This person is on the do-not-call list.',
+  outside_calling_hours: "It's outside calling hours for this person.",
+  caller_busy: "You're still on another call. End it first.",
+  contact_busy: 'Someone else on your team is on a call with this person.',
+  duplicate_phone: 'Someone in this campaign already has that number.',
+  result_conflict: 'A different result was already saved for this call.',
+  call_not_in_session: 'This call is no longer in a session.',
+  session_cancelled: 'This session was cancelled.',
+  no_remaining_calls: 'There are no calls left to carry forward.',
+};
+
+export const FIELD_MESSAGES = {
+  required: 'This is required.',
+  invalid: "This doesn't look right. Check it and try again.",
+  too_short: 'This is too short.',
+  too_long: 'This is too long.',
+  too_small: 'This is too low.',
+  too_large: 'This is too high.',
+  in_past: "Pick a time that hasn't passed.",
+  invalid_email: 'Enter an email address like name@example.com.',
+  invalid_phone: 'Enter a full phone number with its area code.',
+  unsupported_number: "We can't call this number. Use a regular mobile or office line.",
+  wrong_code: "That code isn't right. Check it and try again.",
+  expired_code: 'That code has expired. Ask for a new one.',
+};
+
+/** Returns the user's words for a `RequestError` or a write's `refusal`. */
+export function describeError({ code, details }) {
+  if (code !== 'rate_limited') return ERROR_MESSAGES[code] ?? DEFAULT_MESSAGE;
+  return `Too many tries. Wait ${pluralize(Math.ceil(details.retryAfterSec / 60), 'minute')} and try again.`;
+}
+
+/** Returns the user's words for the code that the server reported for the field `fieldName`. */
+export function describeFieldError(fieldName, fieldCode) {
+  if (fieldCode === 'invalid' && fieldName.endsWith('email')) return FIELD_MESSAGES.invalid_email;
+  return FIELD_MESSAGES[fieldCode] ?? FIELD_MESSAGES.invalid;
+}

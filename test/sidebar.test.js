@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { createApi, renderApp } from './support/renderApp';
+
+async function openSidebar(role) {
+  const { user } = await renderApp(createApi({ role }));
+  await user.press(screen.getByRole('button', { name: 'Open menu' }));
+  return user;
+}
+
+it.each([
+  ['owner', true],
+  ['staff', false],
+  ['principal', false],
+])('for the role %s, listing Caller ID is %s', async (role, isListed) => {
+  await openSidebar(role);
+
+  expect(screen.queryByRole('button', { name: 'Caller ID' }) !== null).toBe(isListed);
+});
+
+it('hides Import from a principal', async () => {
+  await openSidebar('principal');
+
+  expect(screen.getByRole('button', { name: 'Sessions' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Import a CSV' })).toBeNull();
+});
