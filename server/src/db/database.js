@@ -2,6 +2,8 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Every query is short: JIT compilation, or a table scan that is costed for spinning disks, only delays it.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 const UNIQUE_VIOLATION_CODE = '23505';
 const DEADLOCK_CODE = '40P01';
 const MAX_DEADLOCK_RETRY_COUNT = 3;
@@ -18,7 +20,11 @@ export function createExecutor(client) {
 
 /** Returns a drizzle instance on a connection pool. The pool is `database.$client`. */
 export function createDatabase({ databaseUrl, logger }) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
+  });
   // Without these listeners, a connection that PostgreSQL closes terminates the process.
   pool.on('error', (error) => logger.warn({ error }, 'idle database connection failed'));
   pool.on('connect', (client) =>

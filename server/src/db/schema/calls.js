@@ -19,6 +19,9 @@ import { sessions } from './sessions.js';
 
 export const POSITION_STEP = 65_536;
 
+/** An open call that is in no session. Queries repeat this condition to use `calls_unassigned_index`. */
+export const IS_UNASSIGNED = `session_id is null and deleted_at is null and status in ('pending', 'in_progress', 'skipped')`;
+
 /** The next value exceeds every stored position, so appending to a list needs neither a lock nor `max()`. */
 export const callPositions = pgSequence('call_positions', { increment: POSITION_STEP });
 export const callPriority = pgEnum('call_priority', CALL_PRIORITIES);
@@ -57,10 +60,10 @@ export const calls = pgTable(
       .where(sql`session_id is not null`),
     index('calls_unassigned_index')
       .on(table.campaignId, table.position, table.id)
-      .where(sql`session_id is null and deleted_at is null`),
+      .where(sql.raw(IS_UNASSIGNED)),
     index('calls_principal_queue_index')
-      .on(table.principalId, table.callbackAt)
-      .where(sql`session_id is null and deleted_at is null and principal_id is not null`),
+      .on(table.campaignId, table.principalId)
+      .where(sql.raw(`${IS_UNASSIGNED} and principal_id is not null`)),
     uniqueIndex('calls_callback_index')
       .on(table.callbackAttemptId)
       .where(sql`callback_attempt_id is not null`),

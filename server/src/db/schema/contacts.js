@@ -34,7 +34,12 @@ export const contacts = pgTable(
   },
   (table) => [
     index('contacts_name_index').on(table.campaignId, table.lastName, table.firstName, table.id),
-    index('contacts_search_index').using('gin', sql`to_tsvector('simple', search_text)`),
+    // GIN has no built-in operator class for a uuid, but has one for arrays.
+    index('contacts_search_index').using(
+      'gin',
+      sql`(array[campaign_id])`,
+      sql`to_tsvector('simple', search_text)`,
+    ),
   ],
 );
 

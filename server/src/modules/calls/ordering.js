@@ -3,9 +3,11 @@ import { POSITION_STEP } from '../../db/schema/calls.js';
 import { ApiError } from '../../http/errors.js';
 import { publishContactChange, publishListChange } from '../live/events.js';
 
+const acquireOrderLock = (sessionId) => `pg_advisory_xact_lock(hashtextextended(${sessionId}::text, 0))`;
+
 /** Serializes changes to the order of a session's calls until `transaction` ends. */
 export async function lockCallOrder(transaction, sessionId) {
-  await queryRows(transaction, 'select pg_advisory_xact_lock(hashtextextended($1, 0))', [sessionId]);
+  await queryRows(transaction, `select ${acquireOrderLock('$1')}`, [sessionId]);
 }
 
 /** Gives every call of the session a new position, in the same order and `POSITION_STEP` apart. */
@@ -67,20 +69,28 @@ export async function positionCall(transaction, move) {
   return { position, isListRenumbered };
 }
 
-export async function moveCall(context, callId, { afterCallId }) {
-  const campaignId = context.campaign.id;
-  const { sessionId, contactId, principalId } = await queryRow(
-    context.database,
-    'select session_id as "sessionId", contact_id as "contactId", principal_id as "principalId" from calls where id = $1',
+/** Returns the ids that a call refers to, after locking the order of its session like `lockCallOrder`. */
+function lockSessionOfCall(transaction, callId) {
+  return queryRow(
+    transaction,
+    `select session_id as "sessionId", contact_id as "contactId", principal_id as "principalId",
+       ${acquireOrderLock('session_id')}
+     from calls where id = $1`,
     [callId],
   );
-  if (!sessionId) throw new ApiError(409, 'call_not_in_session', `call ${callId} is in no session`);
+}
 
-  const result = await runTransaction(context.database, async (transaction) => {
-    await lockCallOrder(transaction, sessionId);
-    return positionCall(transaction, { sessionId, callId, afterCallId });
+export async function moveCall(context, callId, { afterCallId }) {
+  const { contactId, principalId, move } = await runTransaction(context.database, async (transaction) => {
+    const call = await lockSessionOfCall(transaction, callId);
+    if (!call.sessionId) throw new ApiError(409, 'call_not_in_session', `call ${callId} is in no session`);
+    return {
+      ...call,
+      move: await positionCall(transaction, { sessionId: call.sessionId, callId, afterCallId }),
+    };
   });
-  if (result.isListRenumbered) publishListChange(context, campaignId, [principalId]);
+  const campaignId = context.campaign.id;
+  if (move.isListRenumbered) publishListChange(context, campaignId, [principalId]);
   else publishContactChange(context, { id: contactId, campaignId, principalIds: [principalId] });
-  return result;
+  return move;
 }

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { queryRow, queryRows } from '../../db/database.js';
+import { IS_UNASSIGNED } from '../../db/schema/calls.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import { IdSchema } from '../../http/schemas.js';
@@ -7,7 +8,7 @@ import {
   addPhoneTimeZones,
   CONTACT_COLUMNS,
   IS_DO_NOT_CALL,
-  lockContact,
+  LOCKED_CONTACT,
   selectLastResult,
 } from '../contacts/queries.js';
 
@@ -41,9 +42,7 @@ const buildListQuery = (condition) => `
 const ALL_CALLS_QUERY = buildListQuery('true');
 const SESSION_CALLS_QUERY = buildListQuery('session_id = $6');
 const CONTACT_CALLS_QUERY = buildListQuery('contact_id = any($6)');
-const UNASSIGNED_CALLS_QUERY = buildListQuery(
-  `session_id is null and status in ('pending', 'in_progress', 'skipped')`,
-);
+const UNASSIGNED_CALLS_QUERY = buildListQuery(IS_UNASSIGNED);
 const SINGLE_CALL_QUERY = `select ${CALL_COLUMNS} from calls call where ${IS_CALL_VISIBLE} and id = $3`;
 
 function selectListQuery({ sessionId, contactIds }) {
@@ -81,14 +80,15 @@ export async function getCall(context, callId) {
   return call;
 }
 
-/** Returns the stored fields of a call, deleted or not, after locking its contact. */
-export async function lockCall(transaction, callId) {
-  const call = await queryRow(
+/** Returns the stored fields of a call, deleted or not, and its `contact`, which it locks like `lockContact`. */
+export function lockCall(transaction, callId) {
+  return queryRow(
     transaction,
-    `select id, campaign_id as "campaignId", contact_id as "contactId", session_id as "sessionId",
-       principal_id as "principalId", deleted_at is not null as "isDeleted"
-     from calls where id = $1`,
+    `select call.id, call.campaign_id as "campaignId", call.contact_id as "contactId",
+       call.session_id as "sessionId", call.principal_id as "principalId",
+       call.deleted_at is not null as "isDeleted", ${LOCKED_CONTACT} as contact
+     from calls call join contacts contact on contact.id = call.contact_id
+     where call.id = $1 for no key update of contact`,
     [callId],
   );
-  return { ...call, contact: await lockContact(transaction, call.contactId) };
 }

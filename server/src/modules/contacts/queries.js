@@ -3,8 +3,10 @@ import { getContactTimeZones } from './phoneTimeZones.js';
 
 // SQL fragments for a `contacts` row aliased `contact`. $1 is always `principalScopeId`.
 
+// One index lookup per number. With `e164 = any(...)`, the planner scans all of the campaign's opt-outs.
 export const IS_DO_NOT_CALL = `exists(
-  select from opt_outs where campaign_id = contact.campaign_id and e164 = any(contact.phone_numbers))`;
+  select from unnest(contact.phone_numbers) number,
+    lateral (select from opt_outs where campaign_id = contact.campaign_id and e164 = number limit 1) opt_out)`;
 
 export const IS_CONTACT_VISIBLE = `($1::uuid is null or exists(
   select from calls where contact_id = contact.id and principal_id = $1))`;
@@ -46,18 +48,23 @@ export async function addPhoneTimeZones(contacts) {
   }
 }
 
+/** The fields of a locked contact. `principalIds` are the principals who see it. */
+export const LOCKED_CONTACT = `json_build_object(
+  'id', contact.id, 'campaignId', contact.campaign_id, 'firstName', contact.first_name,
+  'lastName', contact.last_name, 'phones', contact.phones, 'email', contact.email, 'employer', contact.employer,
+  'timeZone', contact.time_zone, 'phoneNumbers', contact.phone_numbers,
+  'principalIds', array(
+    select distinct principal_id from calls where contact_id = contact.id and principal_id is not null))`;
+
 /**
  * Locks a contact until `transaction` ends. Every change to a contact's calls, attempts or pledges takes
- * this lock first. `principalIds` are the principals who see the contact.
+ * this lock first.
  */
-export function lockContact(transaction, contactId) {
-  return queryRow(
+export async function lockContact(transaction, contactId) {
+  const row = await queryRow(
     transaction,
-    `select id, campaign_id as "campaignId", first_name as "firstName", last_name as "lastName", phones, email,
-       employer, time_zone as "timeZone", phone_numbers as "phoneNumbers",
-       array(select distinct principal_id from calls where contact_id = $1 and principal_id is not null)
-         as "principalIds"
-     from contacts where id = $1 for no key update`,
+    `select ${LOCKED_CONTACT} as contact from contacts contact where id = $1 for no key update`,
     [contactId],
   );
+  return row?.contact;
 }

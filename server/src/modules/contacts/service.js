@@ -14,16 +14,29 @@ import { buildSearchQuery, getIndexedColumns } from './searchText.js';
 const CursorSchema = z.tuple([NameSchema, NameSchema, IdSchema]);
 const FIRST_PAGE_KEY = ['', '', '00000000-0000-0000-0000-000000000000'];
 
-const buildListQuery = (condition) => `
-  select ${CONTACT_COLUMNS} from (
-    select * from contacts contact
-    where campaign_id = $2 and ${IS_CONTACT_VISIBLE} and (last_name, first_name, id) > ($3, $4, $5) and ${condition}
-    order by last_name, first_name, id limit $6
-  ) contact
-  order by contact.last_name, contact.first_name, contact.id`;
+// $1 is `principalScopeId` and $2 is the campaign id.
 
-const LIST_QUERY = buildListQuery('true');
-const SEARCH_QUERY = buildListQuery(`to_tsvector('simple', search_text) @@ to_tsquery('simple', $7)`);
+/** Returns a condition for the tsquery text `parameter`, in the form that `contacts_search_index` serves. */
+const matchSearchQuery = (parameter) =>
+  `array[campaign_id] @> array[$2::uuid] and to_tsvector('simple', search_text) @@ to_tsquery('simple', ${parameter})`;
+
+const LIST_QUERY = `
+  select ${CONTACT_COLUMNS} from contacts contact
+  where campaign_id = $2 and ${IS_CONTACT_VISIBLE} and (last_name, first_name, id) > ($3, $4, $5)
+  order by last_name, first_name, id limit $6`;
+
+// `offset 0` sorts the matches first, so that visibility is checked only until the page is full.
+const SEARCH_QUERY = `
+  select ${CONTACT_COLUMNS} from contacts contact
+  where id = any(array(
+    select id from (
+      select id, last_name, first_name from contacts
+      where ${matchSearchQuery('$7')} and (last_name, first_name, id) > ($3, $4, $5)
+      order by last_name, first_name, id offset 0
+    ) contact
+    where ${IS_CONTACT_VISIBLE}
+    order by last_name, first_name, id limit $6))
+  order by last_name, first_name, id`;
 
 export async function listContacts({ database, campaign, principalScopeId }, { search, limit, cursor }) {
   const values = [
@@ -55,8 +68,7 @@ export function findContactByPhone(executor, { campaign, principalScopeId }, pho
   return queryRow(
     executor,
     `select id, first_name as "firstName", last_name as "lastName" from contacts contact
-     where campaign_id = $2 and ${IS_CONTACT_VISIBLE} and phone_numbers && $3
-       and to_tsvector('simple', search_text) @@ to_tsquery('simple', $4)
+     where ${matchSearchQuery('$4')} and phone_numbers && $3 and ${IS_CONTACT_VISIBLE}
      limit 1`,
     [principalScopeId, campaign.id, phoneNumbers, phoneNumbers.map((e164) => e164.slice(1)).join(' | ')],
   );

@@ -1,8 +1,9 @@
 import { queryRow } from '../../db/database.js';
+import { IS_UNASSIGNED } from '../../db/schema/calls.js';
 import { ATTEMPT_COLUMNS } from '../attempts/queries.js';
 import { IS_CALLABLE } from '../calls/queries.js';
 
-// $1 is the campaign id, $2 the user id, $3 the role, $4 the current time and $5 the campaign's time zone.
+// $1 is the campaign id and $2 the current time. `viewer` and `today` are defined in `HOME_QUERY`.
 
 const selectTotals = (condition) => `
   (select coalesce(sum(amount_cents), 0) from pledges
@@ -13,7 +14,7 @@ const selectTotals = (condition) => `
   ) as "raisedTodayCents"`;
 
 const OWN_OPEN_SESSIONS = `
-  select id from sessions where campaign_id = $1 and principal_id = $2 and status in ('scheduled', 'active')`;
+  select id from sessions where campaign_id = $1 and principal_id = viewer.id and status in ('scheduled', 'active')`;
 
 // A session left open on an earlier day is next only if no other session is open.
 const PRINCIPAL_FIGURES = `
@@ -23,15 +24,16 @@ const PRINCIPAL_FIGURES = `
        case when status = 'active' or start_at < today.start_at then start_at end desc, start_at
      limit 1) as "nextSessionId",
     (select count(*) from calls call
-     where session_id in (${OWN_OPEN_SESSIONS} and (status = 'active' or start_at < today.end_at)) and ${IS_CALLABLE}
+     where session_id = any(array(${OWN_OPEN_SESSIONS} and (status = 'active' or start_at < today.end_at)))
+       and ${IS_CALLABLE}
     ) + (
      select count(*) from calls call
-     where campaign_id = $1 and principal_id = $2 and session_id is null
-       and (callback_at is null or callback_at <= $4) and ${IS_CALLABLE}
+     where campaign_id = $1 and principal_id = viewer.id and session_id is null
+       and (callback_at is null or callback_at <= $2) and ${IS_CALLABLE}
     ) as "queueCount",
-    ${selectTotals('principal_id = $2')}
-  where $3 = 'principal' or ($3 = 'owner' and (
-    exists(select from sessions where campaign_id = $1 and principal_id = $2)
+    ${selectTotals('principal_id = viewer.id')}
+  where viewer.role = 'principal' or (viewer.role = 'owner' and (
+    exists(select from sessions where campaign_id = $1 and principal_id = viewer.id)
     or not exists(select from memberships where campaign_id = $1 and role = 'principal' and status = 'active')))`;
 
 const LIVE_CALLS = `
@@ -48,36 +50,36 @@ const LIVE_CALLS = `
 const STAFF_FIGURES = `
   select
     (select coalesce(json_agg(live_call), '[]') from (${LIVE_CALLS}) live_call) as "liveCalls",
-    (select count(*) from calls
-     where campaign_id = $1 and session_id is null and deleted_at is null
-       and status in ('pending', 'in_progress', 'skipped')) as "unassignedCallCount",
+    (select count(*) from calls where campaign_id = $1 and ${IS_UNASSIGNED}) as "unassignedCallCount",
     ${selectTotals('true')}
-  where $3 <> 'principal'`;
+  where viewer.role <> 'principal'`;
 
 const UNFINISHED_ATTEMPT = `
   select ${ATTEMPT_COLUMNS} from attempts attempt join calls call on call.id = attempt.call_id
-  where attempt.campaign_id = $1 and attempt.caller_id = $2 and attempt.outcome is null and not attempt.is_discarded
+  where attempt.campaign_id = $1 and attempt.caller_id = viewer.id and attempt.outcome is null and not attempt.is_discarded
     and attempt.connected_at is not null and call.status = 'in_progress' and call.deleted_at is null
   order by attempt.started_at desc limit 1`;
 
+// `offset 0` hides the values from the planner. It then reuses one plan; planning takes longer than the query.
 const HOME_QUERY = `
   select today.date,
     exists(select from calls where campaign_id = $1 and deleted_at is null
-      and ($3::text <> 'principal' or principal_id = $2)) as "hasCalls",
+      and (viewer.role <> 'principal' or principal_id = viewer.id)) as "hasCalls",
     (select to_json(attempt) from (${UNFINISHED_ATTEMPT}) attempt) as "unfinishedAttempt",
     (select to_json(figures) from (${PRINCIPAL_FIGURES}) figures) as principal,
     (select to_json(figures) from (${STAFF_FIGURES}) figures) as staff
-  from (
-    select date, date::timestamp at time zone $5 as start_at, (date + 1)::timestamp at time zone $5 as end_at
-    from (select ($4::timestamptz at time zone $5)::date as date) local_day
+  from (select $4::uuid as id, $5::text as role offset 0) viewer, (
+    select date, date::timestamp at time zone $3 as start_at, (date + 1)::timestamp at time zone $3 as end_at
+    from (select ($2::timestamptz at time zone $3)::date as date) local_day
+    offset 0
   ) today`;
 
 export function getHome({ database, adapters, campaign, user, role }) {
   return queryRow(database, HOME_QUERY, [
     campaign.id,
-    user.id,
-    role,
     adapters.clock.now(),
     campaign.timeZone,
+    user.id,
+    role,
   ]);
 }
