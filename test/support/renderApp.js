@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createFakeApi } from '../../dev/api.fake';
 import { createFakeCallAudio } from '../../dev/callAudio.fake';
+import { FakeDateTimePicker } from '../../dev/dateTimePicker.fake';
 import { createRecords } from '../../dev/records.fake';
-import { DateTimePicker } from '../../src/adapters/DateTimePicker';
 import { App } from '../../src/App';
 import { useCredentialsStore } from '../../src/stores/credentialsStore';
 
@@ -35,7 +35,7 @@ function createFakeDevice(storedCredentials) {
       connectivityListener(value);
     },
     adapters: {
-      DateTimePicker,
+      DateTimePicker: FakeDateTimePicker,
       callAudio: createFakeCallAudio(),
       filePicker: { pickFile: jest.fn() },
       haptics: { playSuccess: jest.fn(), playImpact: jest.fn() },
