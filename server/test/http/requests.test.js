@@ -9,7 +9,7 @@ const encodeCursor = (value) => Buffer.from(JSON.stringify(value)).toString('bas
 
 async function sendText(member, method, path, body) {
   const headers = { authorization: `Bearer ${member.token}`, 'content-type': 'application/json' };
-  const response = await fetch(server.url + path, { method, headers, body });
+  const response = await fetch(server.url + path, { method, headers, body, duplex: 'half' });
   return { status: response.status, code: (await response.json()).error?.code };
 }
 
@@ -46,6 +46,15 @@ describe.each([
   ])('is refused if it is %s', async (name, body, status, code) => {
     const { staff, call } = await createCallList(server);
     expect(await sendText(staff, method, getPath(call), body)).toEqual({ status, code });
+  });
+});
+
+it('applies the size limit to a chunked body', async () => {
+  const { staff, call } = await createCallList(server);
+  const body = new Blob([JSON.stringify({ prepNotes: 'x'.repeat(600_000) })]).stream();
+  expect(await sendText(staff, 'PATCH', `/calls/${call.id}`, body)).toEqual({
+    status: 413,
+    code: 'body_too_large',
   });
 });
 

@@ -82,6 +82,14 @@ describe('events', () => {
     expect(await takeEvents(socket, principal)).toMatchObject([{ type: 'calls.changed' }]);
   });
 
+  it('tell a former principal that their result was stored', async () => {
+    const { principal, staff, call } = await createCallList(server);
+    await assignCalls(staff, [call], null);
+    const socket = await subscribeMember(principal);
+    await saveResult(principal, call, { outcome: 'pledged', pledgeCents: 100 });
+    expect(await takeEvents(socket, principal)).toMatchObject([{ contactIds: [call.contactId] }]);
+  });
+
   it('do not reach another principal', async () => {
     const { campaign, principal, call } = await createCallList(server);
     const { otherPrincipal } = await createOtherPrincipal(server, campaign);

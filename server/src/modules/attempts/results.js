@@ -112,7 +112,7 @@ async function writeResult(transaction, context, attempt, result) {
 /** Applies the difference between `previous` and `saved` to the pledge, callback, number and call. */
 export async function applyResultEffects(transaction, context, { contact, previous, saved }) {
   const pledgeIds = [...new Set([previous.pledgeId, saved.pledgeId])].filter(Boolean);
-  if (pledgeIds.length > 0) await refreshPledges(transaction, pledgeIds, context.campaign.timeZone);
+  await refreshPledges(transaction, pledgeIds, context.campaign.timeZone);
 
   if (previous.callbackAt?.getTime() !== saved.callbackAt?.getTime()) {
     await syncCallback(transaction, saved, context.adapters.clock.now());
@@ -128,33 +128,40 @@ export async function applyResultEffects(transaction, context, { contact, previo
   }
 }
 
+/** Returns the stored attempt if `result` repeats one of its revisions. Throws 409 if it differs from it. */
+function requireRepeatedResult({ resultHashes, ...attempt }, result) {
+  if (resultHashes[result.revision] === hashResult(result)) return attempt;
+  const message = `revision ${result.revision} is stale; attempt ${attempt.id} is at revision ${attempt.revision}`;
+  throw new ApiError(409, 'result_conflict', message, { details: { attempt } });
+}
+
+/** Stores `result` for the locked `call` and returns the attempt. */
+async function storeResult(transaction, context, { attemptId, call, result }) {
+  const stored = await findWritableAttempt(transaction, context, attemptId, call.id);
+  if (stored && result.revision <= stored.revision) return requireRepeatedResult(stored, result);
+  const previous = stored ?? describeLoggedAttempt(context, attemptId, call, result);
+  const saved = await writeResult(transaction, context, previous, result);
+  await applyResultEffects(transaction, context, { contact: call.contact, previous, saved });
+  return saved;
+}
+
 /**
  * Saves the result of an attempt, creating the attempt if no call was dialed.
  * Repeating any earlier revision changes nothing; different content at such a revision is a 409.
  */
 export async function saveResult(context, attemptId, result) {
-  const { contact, attempt } = await runTransaction(context.database, async (transaction) => {
-    const call = await lockCall(transaction, result.callId);
-    const stored = await findWritableAttempt(transaction, context, attemptId, call.id);
-    if (stored && result.revision <= stored.revision) {
-      const { resultHashes, ...current } = stored;
-      if (resultHashes[result.revision] === hashResult(result))
-        return { contact: call.contact, attempt: current };
-      const message = `revision ${result.revision} is stale; attempt ${attemptId} is at revision ${current.revision}`;
-      throw new ApiError(409, 'result_conflict', message, { details: { attempt: current } });
-    }
-    const previous = stored ?? describeLoggedAttempt(context, attemptId, call, result);
-    const saved = await writeResult(transaction, context, previous, result);
-    await applyResultEffects(transaction, context, { contact: call.contact, previous, saved });
-    return { contact: call.contact, attempt: saved };
+  const { contact, attempt, call } = await runTransaction(context.database, async (transaction) => {
+    const lockedCall = await lockCall(transaction, result.callId);
+    return {
+      contact: lockedCall.contact,
+      attempt: await storeResult(transaction, context, { attemptId, call: lockedCall, result }),
+      call: await findCall({ ...context, database: transaction }, result.callId),
+    };
   });
 
   // The totals of the attempt's principal change even if the call is no longer theirs.
   publishContactChange(context, { ...contact, principalIds: [...contact.principalIds, attempt.principalId] });
   if (attempt.channel !== 'logged') publishAttemptChange(context, attempt);
-  return {
-    // The hang-up request is lost if the phone goes offline during a call.
-    attempt: attempt.endedAt ? attempt : await endAttempt(context, attemptId),
-    call: await findCall(context, result.callId),
-  };
+  // The hang-up request is lost if the phone goes offline during a call.
+  return { attempt: attempt.endedAt ? attempt : await endAttempt(context, attemptId), call };
 }

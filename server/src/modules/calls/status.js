@@ -1,36 +1,33 @@
 import { LIMITS } from '../../constants.js';
 import { queryRows } from '../../db/database.js';
 
-/** Returns the status that follows from `attempts`, which are in the order in which they took place. */
-export function deriveCallStatus(attempts) {
-  if (attempts.length === 0) return 'pending';
-  const { outcome } = attempts.at(-1);
-  if (outcome === null) return 'in_progress';
-  if (outcome === 'voicemail') return 'voicemail_left';
-  if (outcome !== 'no_answer') return 'completed';
-  const noAnswerCount = attempts.filter((attempt) => attempt.outcome === 'no_answer').length;
-  return noAnswerCount >= LIMITS.maxNoAnswerCount ? 'failed' : 'pending';
-}
+/** The status follows the attempt that took place last. One that connected and has no result is in progress. */
+const UPDATE_STATUS = `
+  with history as (
+    select count(*) as total_count, count(outcome) as result_count,
+      count(*) filter (where outcome = 'no_answer') as no_answer_count,
+      (array_agg(outcome order by started_at desc, id desc))[1] as last_outcome
+    from attempts
+    where call_id = $1 and (outcome is not null or (connected_at is not null and not is_discarded))
+  ), derived as (
+    select result_count, case
+        when total_count = 0 then 'pending'
+        when last_outcome is null then 'in_progress'
+        when last_outcome = 'voicemail' then 'voicemail_left'
+        when last_outcome <> 'no_answer' then 'completed'
+        when no_answer_count >= ${LIMITS.maxNoAnswerCount} then 'failed'
+        else 'pending'
+      end::call_status as status
+    from history
+  )
+  update calls set status = derived.status, attempt_count = result_count, updated_at = now(),
+    position = case when $2 and derived.status = 'pending' then nextval('call_positions') else position end
+  from derived where id = $1`;
 
 /**
  * Updates a call's status and attempt count. `transaction` must hold the lock of the call's contact.
  * If `isMovedToEndWhenPending` is true and the call is pending again, it goes to the end of its list.
  */
 export async function refreshCallStatus(transaction, callId, { isMovedToEndWhenPending = false } = {}) {
-  const attempts = await queryRows(
-    transaction,
-    `select outcome from attempts
-     where call_id = $1 and (outcome is not null or (connected_at is not null and not is_discarded))
-     order by started_at, id`,
-    [callId],
-  );
-  const status = deriveCallStatus(attempts);
-  const attemptCount = attempts.filter((attempt) => attempt.outcome !== null).length;
-  await queryRows(
-    transaction,
-    `update calls set status = $2, attempt_count = $3, updated_at = now(),
-       position = case when $4 then nextval('call_positions') else position end
-     where id = $1`,
-    [callId, status, attemptCount, isMovedToEndWhenPending && status === 'pending'],
-  );
+  await queryRows(transaction, UPDATE_STATUS, [callId, isMovedToEndWhenPending]);
 }

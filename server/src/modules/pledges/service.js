@@ -18,8 +18,12 @@ export async function resolvePledgeId(transaction, attempt, requestedId) {
   return pledgeId;
 }
 
-/** The earliest attempt dates the pledge; the latest one sets its amount and due date. */
+/**
+ * The earliest attempt dates the pledge; the latest one sets its amount and due date.
+ * Its payments on calls are deleted, for `INSERT_PAYMENTS` to derive again.
+ */
 const UPSERT_PLEDGE = `
+  with deleted as (delete from payments where pledge_id = $1 and attempt_id is not null)
   insert into pledges (id, campaign_id, contact_id, session_id, principal_id, pledged_at, amount_cents, due_date)
   select $1, earliest.campaign_id, earliest.contact_id, earliest.session_id, earliest.principal_id,
     earliest.started_at, latest.pledge_cents, latest.pledge_date
@@ -28,7 +32,7 @@ const UPSERT_PLEDGE = `
   on conflict (id) do update set
     session_id = excluded.session_id, principal_id = excluded.principal_id, pledged_at = excluded.pledged_at,
     amount_cents = excluded.amount_cents, due_date = excluded.due_date
-  returning id`;
+  returning exists(select from attempts where pledge_id = $1 and is_paid) as "hasPayments"`;
 
 /** Each attempt on which the donor gave pays the part of its pledge amount that was unpaid until then. */
 const INSERT_PAYMENTS = `
@@ -48,12 +52,9 @@ const INSERT_PAYMENTS = `
  * The result does not depend on the order in which results were uploaded or corrected.
  */
 export async function refreshPledges(transaction, pledgeIds, timeZone) {
-  await queryRows(transaction, 'delete from payments where pledge_id = any($1) and attempt_id is not null', [
-    pledgeIds,
-  ]);
   for (const pledgeId of pledgeIds) {
     const pledge = await queryRow(transaction, UPSERT_PLEDGE, [pledgeId]);
-    if (pledge) await queryRows(transaction, INSERT_PAYMENTS, [pledgeId, timeZone]);
-    else await queryRows(transaction, 'delete from pledges where id = $1', [pledgeId]);
+    if (!pledge) await queryRows(transaction, 'delete from pledges where id = $1', [pledgeId]);
+    else if (pledge.hasPayments) await queryRows(transaction, INSERT_PAYMENTS, [pledgeId, timeZone]);
   }
 }
