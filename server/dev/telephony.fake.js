@@ -16,34 +16,67 @@ export const CALL_SCENARIOS = {
 const waitUnreferenced = (delayMs) => setTimeout(delayMs, undefined, { ref: false });
 
 /**
- * A telephony adapter that places no calls. The adapter interface is:
+ * A telephony adapter that places no calls. The adapter interface follows. Every method but `onEvent` is
+ * asynchronous, may be called in any server process, and has no effect on an unknown or ended call.
  *
- * - `placeCall({ attemptId, e164, extension, callerIdE164 })`
- * - `getCallerAudio(attemptId)`: what the app's `callAudio.connect` needs to join the call
- * - `hangUp(attemptId)`: no effect on an unknown or ended call
+ * - `placeCall({ attemptId, e164, extension, callerIdE164, callerLine? })`: dials `e164`, and sends
+ *   `extension` after the answer. The caller must join by WebRTC within about 10 s. With
+ *   `callerLine: { userId, e164 }` ("Ring my phone") it first rings that number, unless the user's line is
+ *   open, and dials the contact after a key press on it. The line stays open for the next call. A caller who
+ *   does not join or accept ends the call as `dropped`.
+ * - `getCallerAudio(attemptId)`, `getListenerAudio(attemptId, userId)`: what the app's `callAudio.connect`
+ *   needs to join that call and nothing else, or null if the call has ended. A listener is muted.
+ * - `removeListener(attemptId, userId)`: hangs up the listener and revokes the credentials
+ * - `sendDigits(attemptId, digits)`: sends `0-9`, `*` and `#` to a contact who has answered
+ * - `setCallerMuted(attemptId, isMuted)`: mutes at the media server, for this call only
+ * - `hangUp(attemptId)`: ends the call but not the caller's line. `ended` may still follow.
+ * - `closeLine(userId)`: hangs up the line; a call on it ends as `dropped`
+ * - `isLineOpen(userId)`: true from the key press until the line is hung up
  * - `placeCodeCall({ e164, code })`: speaks `code` to the number
- * - `onEvent(listener)`: events are `{ attemptId, type, reason? }`, in order for each call
+ * - `listLiveAttemptIds()`
+ * - `start()`, `stop()`: begin and end the delivery of events. The entry point calls them after `createApp`.
+ *   Calls outlive `stop()`.
+ * - `onEvent(listener)`: one process receives the events, in order for each call:
+ *   - `{ attemptId, type: 'ringing' | 'answered' | 'machineDetected' }`; `answered` may repeat after `resync`
+ *   - `{ attemptId, type: 'ended', reason }`, where `reason` is `caller_hangup`, `contact_hangup`,
+ *     `no_answer`, `busy`, `invalid_number`, `error` or `dropped` (the caller's leg was lost)
+ *   - `{ attemptId, type: 'listenerLeft', userId }`: the listener hung up or was lost. Not emitted for the
+ *     listeners of a call that ends. May follow `removeListener`.
+ *   - `{ type: 'lineChanged', userId }`: `isLineOpen(userId)` may have changed
+ *   - `{ type: 'resync' }`: events may have been missed, so end the attempts not in `listLiveAttemptIds()`
  *
  * The other members inspect and control the fake. `wait(delayMs)` is awaited before each scenario event.
+ * A line opens at once. A live call lists its `listenerIds`, `sentDigits` and `isCallerMuted`.
  */
 export function createFakeTelephony({ defaultScenario = 'answer', wait = waitUnreferenced } = {}) {
   const liveCalls = new Map();
   const placedCalls = [];
   const codeCalls = [];
+  const openLineUserIds = new Set();
   const playingAttemptIds = new Set();
   const scenariosByNumber = new Map();
   let nextScenario = null;
   let listener = async () => {};
 
-  async function deliverEvent({ attemptId, type, reason }) {
-    if (!liveCalls.has(attemptId)) return;
-    if (type === 'ended') liveCalls.delete(attemptId);
-    await listener({ attemptId, type, reason });
+  function updateCall(attemptId, getChanges) {
+    const call = liveCalls.get(attemptId);
+    if (call) Object.assign(call, getChanges(call));
   }
 
-  /** Emits `event` and cancels the rest of the call's scenario, which could contradict it. */
+  async function removeListener(attemptId, userId) {
+    updateCall(attemptId, ({ listenerIds }) => ({ listenerIds: listenerIds.filter((id) => id !== userId) }));
+  }
+
+  async function deliverEvent(event) {
+    if (event.attemptId && !liveCalls.has(event.attemptId)) return;
+    if (event.type === 'ended') liveCalls.delete(event.attemptId);
+    if (event.type === 'listenerLeft') await removeListener(event.attemptId, event.userId);
+    await listener(event);
+  }
+
+  /** Emits `event`. A change of call state cancels the rest of the scenario, which could contradict it. */
   function emitEvent(event) {
-    playingAttemptIds.delete(event.attemptId);
+    if (event.type !== 'listenerLeft') playingAttemptIds.delete(event.attemptId);
     return deliverEvent(event);
   }
 
@@ -65,19 +98,49 @@ export function createFakeTelephony({ defaultScenario = 'answer', wait = waitUnr
     return scenario;
   }
 
+  async function openLine(userId) {
+    if (openLineUserIds.has(userId)) return;
+    openLineUserIds.add(userId);
+    await deliverEvent({ type: 'lineChanged', userId });
+  }
+
   return {
     async placeCall(call) {
       const placedCall = { ...call, scenario: consumeScenario(call.e164) };
       placedCalls.unshift(placedCall);
-      liveCalls.set(call.attemptId, placedCall);
+      liveCalls.set(call.attemptId, { ...placedCall, listenerIds: [], sentDigits: '', isCallerMuted: false });
+      if (call.callerLine) await openLine(call.callerLine.userId);
       playScenario(call.attemptId, placedCall.scenario);
     },
-    getCallerAudio: async (attemptId) => ({ conferenceId: attemptId }),
+    getCallerAudio: async (attemptId) => (liveCalls.has(attemptId) ? { conferenceId: attemptId } : null),
+    async getListenerAudio(attemptId, userId) {
+      updateCall(attemptId, ({ listenerIds }) => ({ listenerIds: [...new Set([...listenerIds, userId])] }));
+      return liveCalls.has(attemptId) ? { conferenceId: attemptId, listenerId: userId } : null;
+    },
+    removeListener,
+    async sendDigits(attemptId, digits) {
+      updateCall(attemptId, ({ sentDigits }) => ({ sentDigits: sentDigits + digits }));
+    },
+    async setCallerMuted(attemptId, isCallerMuted) {
+      updateCall(attemptId, () => ({ isCallerMuted }));
+    },
     async hangUp(attemptId) {
       liveCalls.delete(attemptId);
     },
+    async closeLine(userId) {
+      if (!openLineUserIds.delete(userId)) return;
+      const call = [...liveCalls.values()].find(({ callerLine }) => callerLine?.userId === userId);
+      if (call) await emitEvent({ attemptId: call.attemptId, type: 'ended', reason: 'dropped' });
+      await deliverEvent({ type: 'lineChanged', userId });
+    },
+    isLineOpen: async (userId) => openLineUserIds.has(userId),
     async placeCodeCall(codeCall) {
       codeCalls.unshift(codeCall);
+    },
+    listLiveAttemptIds: async () => [...liveCalls.keys()],
+    start: () => deliverEvent({ type: 'resync' }),
+    async stop() {
+      playingAttemptIds.clear();
     },
     onEvent(eventListener) {
       listener = eventListener;
