@@ -13,6 +13,13 @@ export async function refreshQueries(queryClient, filters) {
   if (hasFirstFetch) await queryClient.invalidateQueries(filters);
 }
 
+/** Sends a new request for each query on screen that has no data. `refetch` would join a request that hangs. */
+export async function restartFirstFetches(queryClient) {
+  const filters = { type: 'active', predicate: (query) => query.state.data === undefined };
+  await queryClient.cancelQueries(filters);
+  await queryClient.refetchQueries(filters);
+}
+
 /** Refetches everything in a campaign. For a change to many calls, such as an import. */
 export function refreshCampaign(queryClient, campaignId) {
   return refreshQueries(queryClient, { queryKey: queryKeys.campaign(campaignId) });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useCampaign } from '../contexts/CampaignContext';
 import { useWorkspace } from '../contexts/WorkspaceContext';
 import { showToast } from '../stores/feedbackStore';
+import { STORAGE_ERROR_MESSAGE } from '../utils/errorMessages';
 
 /** Returns the user's pending and refused writes in every campaign, oldest first. */
 export function useUnsentWrites() {
@@ -25,7 +26,7 @@ export function useEnqueueWrites() {
       } catch {
         showToast({
           tone: 'danger',
-          message: "Couldn't save on this phone. Free up some storage and try again.",
+          message: STORAGE_ERROR_MESSAGE,
         });
         return false;
       }

@@ -2,6 +2,8 @@ import { pluralize } from './numbers';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Try again in a moment.';
 
+export const STORAGE_ERROR_MESSAGE = "Couldn't save on this phone. Free up some storage and try again.";
+
 const ERROR_MESSAGES = {
   network_error: "Pledgeline can't reach the server. Check your connection and try again.",
   timeout: "The server didn't answer in time. Check your connection and try again.",

@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { REQUEST_TIMEOUT_MS } from '../../api/httpClient';
+import { restartFirstFetches } from '../../api/queryCache';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFeedbackStyles } from '../../styles/feedbackStyles';
 import { describeError } from '../../utils/errorMessages';
@@ -48,8 +50,10 @@ function LoadingState({ onRetry }) {
 }
 
 /** Renders `children(data)` once `query` has data, cached or fresh. Until then: a spinner, or the error with Retry. */
-export function QueryView({ query: { data, error, refetch }, children }) {
+export function QueryView({ query: { data, error }, children }) {
+  const queryClient = useQueryClient();
+  const retry = () => restartFirstFetches(queryClient);
   if (data !== undefined) return children(data);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return <LoadingState onRetry={refetch} />;
+  if (error) return <ErrorState error={error} onRetry={retry} />;
+  return <LoadingState onRetry={retry} />;
 }
