@@ -26,3 +26,8 @@ export function countSessionCalls(calls) {
     pendingAskCents: sumAskCents(pendingCalls),
   };
 }
+
+/** Returns true if `call` is still to be made. */
+export function isOpenCall(call) {
+  return ['pending', 'in_progress', 'skipped'].includes(call.status);
+}
