@@ -6,8 +6,11 @@ import { useLayoutStyles } from '../../styles/layoutStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** A modal panel at the bottom of the screen. Render it only while it is open. */
-export function BottomSheet({ title, onClose, children }) {
+/**
+ * A modal panel at the bottom of the screen. Render it only while it is open.
+ * With `isScrollable={false}`, `children` have no padding and scroll by themselves.
+ */
+export function BottomSheet({ title, isScrollable = true, onClose, children }) {
   const styles = useFeedbackStyles();
   const layoutStyles = useLayoutStyles();
   const insets = useSafeAreaInsets();
@@ -29,13 +32,17 @@ export function BottomSheet({ title, onClose, children }) {
             </AppText>
             <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
           </View>
-          <ScrollView
-            contentContainerStyle={styles.sheetContent}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
-            {children}
-          </ScrollView>
+          {isScrollable ? (
+            <ScrollView
+              contentContainerStyle={styles.sheetContent}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
