@@ -8,3 +8,5 @@ import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
+// The time zone field lists the zones with it.
+import '@formatjs/intl-supportedvaluesof/polyfill.js';
