@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
+import { CallControllerProvider } from '../components/dialer/CallControllerProvider';
 import { CampaignSync } from '../components/workspace/CampaignSync';
 import { AddCallPage } from '../pages/Calls/AddCallPage';
+import { AttachCallsPage } from '../pages/Calls/AttachCallsPage';
 import { CallDetailPage } from '../pages/Calls/CallDetailPage';
 import { CallListPage } from '../pages/Calls/CallListPage';
 import { CallerIdPage } from '../pages/Campaigns/CallerIdPage';
@@ -22,13 +24,14 @@ export function CampaignNavigator() {
   useEffect(() => clearFeedback, []);
 
   return (
-    <>
+    <CallControllerProvider>
       <CampaignSync />
       <StackContainer>
         <StackScreen name="Main" component={SidebarNavigator} />
         <StackScreen name="CallList" component={CallListPage} />
         <StackScreen name="CallDetail" component={CallDetailPage} />
         <StackScreen name="AddCall" component={AddCallPage} />
+        <StackScreen name="AttachCalls" component={AttachCallsPage} />
         <StackScreen name="ContactSearch" component={ContactSearchPage} />
         <StackScreen name="NewSession" component={NewSessionPage} />
         <StackScreen name="SessionSummary" component={SessionSummaryPage} />
@@ -40,6 +43,6 @@ export function CampaignNavigator() {
         <StackScreen name="CreateCampaign" component={CreateCampaignPage} />
         <StackScreen name="CallerId" component={CallerIdPage} />
       </StackContainer>
-    </>
+    </CallControllerProvider>
   );
 }

@@ -1,5 +1,79 @@
+import { FilteredCallList } from '../../components/callList/FilteredCallList';
+import { getSelectionHeader } from '../../components/callList/getSelectionHeader';
+import { SelectionFooter } from '../../components/callList/SelectionFooter';
+import { SessionFooter } from '../../components/callList/SessionFooter';
+import { SessionMenu } from '../../components/callList/SessionMenu';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Page } from '../../components/common/Page';
+import { QueryView } from '../../components/common/QueryView';
+import { useCampaign } from '../../contexts/CampaignContext';
+import { useCallFilter } from '../../hooks/useCallFilter';
+import { useCallOrder } from '../../hooks/useCallOrder';
+import { useSessionCalls } from '../../hooks/useCalls';
+import { useCallSelection } from '../../hooks/useCallSelection';
+import { useSession } from '../../hooks/useSessions';
 
-export function CallListPage() {
-  return <Page title="CallList" />;
+const NO_CALLS = [];
+
+/** The calls of a session. Route parameters: `{ sessionId }`. */
+export function CallListPage({ navigation, route }) {
+  const { sessionId } = route.params;
+  const isPrincipal = useCampaign().role === 'principal';
+  const { data: session } = useSession(sessionId);
+  const callsQuery = useSessionCalls(sessionId);
+  const { orderedCalls: calls, moveCallTo } = useCallOrder(callsQuery.data ?? NO_CALLS);
+  const filter = useCallFilter(calls);
+  const selection = useCallSelection(calls);
+  const hasCalls = calls.length > 0;
+  const title = session?.title ?? 'Calls';
+  const linkTo = (routeName) => () => navigation.navigate(routeName, { sessionId });
+
+  const frameProps = selection.isSelecting
+    ? {
+        ...getSelectionHeader(selection, filter.visibleCalls),
+        footer: <SelectionFooter selection={selection} sessionId={sessionId} />,
+      }
+    : {
+        title,
+        actions: (
+          <SessionMenu
+            sessionId={sessionId}
+            title={title}
+            hasCalls={hasCalls}
+            onSelectCalls={selection.startSelecting}
+          />
+        ),
+        footer: hasCalls && (
+          <SessionFooter sessionId={sessionId} sessionStatus={session?.status} calls={calls} />
+        ),
+      };
+
+  return (
+    <Page {...frameProps} isScrollable={!hasCalls} onRefresh={callsQuery.refetch}>
+      <QueryView query={callsQuery}>
+        {() =>
+          hasCalls ? (
+            <FilteredCallList
+              filter={filter}
+              selection={selection}
+              onMove={moveCallTo}
+              onRefresh={callsQuery.refetch}
+            />
+          ) : (
+            <EmptyState
+              icon="list"
+              title="No calls yet"
+              message="Add the people to call in this session."
+              action={{ label: 'Add the first call', icon: 'add', onPress: linkTo('AddCall') }}
+              secondaryAction={
+                isPrincipal
+                  ? { label: 'Add from callbacks and extras', onPress: linkTo('AttachCalls') }
+                  : { label: 'Import a CSV', icon: 'cloud-upload', onPress: linkTo('Import') }
+              }
+            />
+          )
+        }
+      </QueryView>
+    </Page>
+  );
 }

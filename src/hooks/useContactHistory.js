@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '../api/queryKeys';
+import { fetchContactAttempts } from '../api/services/attemptsApi';
+import { useUnsentWrites } from './useWrites';
+
+/**
+ * Returns `{ entries, isLoading, error, refetch }`: the results of `contact`, newest first. An entry is
+ * `{ id, result, attempt?, isUnsent? }`. Until the attempts load, the contact's last result stands for them.
+ */
+export function useContactHistory(contact) {
+  const writes = useUnsentWrites();
+  const {
+    data: attempts,
+    isLoading,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: queryKeys.contactAttempts(contact.campaignId, contact.id),
+    queryFn: () => fetchContactAttempts(contact.id),
+  });
+
+  const entriesById = new Map(attempts?.map((attempt) => [attempt.id, { result: attempt, attempt }]));
+  if (contact.lastResult && !entriesById.has(contact.lastResult.attemptId))
+    entriesById.set(contact.lastResult.attemptId, { result: contact.lastResult });
+  for (const { type, payload, createdAt } of writes) {
+    if (type !== 'saveResult' || payload.contactId !== contact.id) continue;
+    const result = { startedAt: createdAt, ...entriesById.get(payload.attemptId)?.result, ...payload.result };
+    entriesById.set(payload.attemptId, { result, isUnsent: true });
+  }
+
+  const entries = [...entriesById]
+    .map(([id, entry]) => ({ id, ...entry }))
+    .sort((first, second) => new Date(second.result.startedAt) - new Date(first.result.startedAt));
+  return { entries, isLoading, error: attempts ? null : error, refetch };
+}
