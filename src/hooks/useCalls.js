@@ -45,6 +45,7 @@ export function useContactCalls(contactId) {
     enabled: Boolean(contactId),
     initialDataUpdatedAt: 0,
     initialData() {
+      if (!contactId) return undefined;
       const calls = getCachedCalls(queryClient, campaignId).filter((call) => call.contactId === contactId);
       return calls.length > 0 ? calls : undefined;
     },

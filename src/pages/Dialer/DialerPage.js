@@ -1,5 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { Page } from '../../components/common/Page';
+import { QueryView } from '../../components/common/QueryView';
+import { CallResultView } from '../../components/dialer/CallResultView';
+import { FailedView } from '../../components/dialer/FailedView';
+import { LiveView } from '../../components/dialer/LiveView';
+import { ReadyView } from '../../components/dialer/ReadyView';
+import { useCallController, useCallState } from '../../contexts/CallControllerContext';
+import { ThemeProvider } from '../../contexts/ThemeContext';
+import { useCallPass } from '../../hooks/useCallPass';
+import { useDialing } from '../../hooks/useDialing';
+import { useRequestedDial } from '../../hooks/useRequestedDial';
+import { useSessionStart } from '../../hooks/useSessionStart';
+import { formatCount } from '../../utils/numbers';
 
-export function DialerPage() {
-  return <Page title="Dialer" />;
+/**
+ * Route parameters: `{ sessionId?, callId?, contactId?, e164?, isDialRequested? }`. Opens on `callId`, or on the
+ * session's first callable call. After the last result it shows the session's summary, or goes back.
+ */
+export function DialerPage({ navigation, route: { params } }) {
+  const { sessionId } = params;
+  const isFocused = useIsFocused();
+  const { clearRefusal } = useCallController();
+  const activeCall = useCallState((state) => state.activeCall);
+  const { query, nextCall, position, requestedE164, keepCall, skipCall } = useCallPass(params);
+  const dialing = useDialing(sessionId);
+  const call = query.data;
+  const title = position
+    ? `Call ${formatCount(position.number)} of ${formatCount(position.callCount)}`
+    : 'Call';
+  const showSummary = () => navigation.replace('SessionSummary', { sessionId });
+
+  // Calling one chosen donor does not start their session. Going on to call a second one does.
+  const isCallingSession = params.callId ? activeCall && activeCall.call.id !== params.callId : call;
+  useSessionStart(sessionId, Boolean(isCallingSession));
+  useRequestedDial(params, call, dialing.dial);
+  useEffect(() => clearRefusal, [clearRefusal]);
+
+  const isPassOver = call === null;
+  const leaveDialer = useEffectEvent(() => (sessionId ? showSummary() : navigation.goBack()));
+  useEffect(() => {
+    if (isPassOver && isFocused) leaveDialer();
+  }, [isPassOver, isFocused]);
+
+  function discardCall(e164) {
+    keepCall(call, e164);
+    return dialing.discardCall(activeCall);
+  }
+
+  function dial(dialedCall, phone) {
+    // If the dial is refused, the call stays on screen with this number and the reason.
+    keepCall(dialedCall, phone.e164);
+    return dialing.dial(dialedCall, phone);
+  }
+
+  function renderStep() {
+    if (!call) return <Page title="Call time">{!isPassOver && <QueryView query={query} />}</Page>;
+    if (activeCall?.phase === 'failed')
+      return (
+        <FailedView activeCall={activeCall} call={call} title={title} onDial={dial} onDiscard={discardCall} />
+      );
+    if (activeCall) return <LiveView activeCall={activeCall} call={call} title={title} />;
+    return (
+      <ReadyView
+        key={call.id}
+        call={call}
+        title={title}
+        initialE164={requestedE164}
+        dialing={{ ...dialing, dial }}
+        onSkip={sessionId ? () => skipCall(call) : undefined}
+        onEndSession={sessionId ? showSummary : undefined}
+      />
+    );
+  }
+
+  if (activeCall?.phase !== 'ended') return <ThemeProvider scheme="dark">{renderStep()}</ThemeProvider>;
+  return (
+    <CallResultView
+      key={activeCall.attemptId}
+      activeCall={activeCall}
+      isInSession={Boolean(sessionId)}
+      nextCall={nextCall}
+      onKeepCall={keepCall}
+      onDiscard={discardCall}
+    />
+  );
 }

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import limits from '../../api/generated/limits.json';
+import { useResultStyles } from '../../styles/resultStyles';
+import { Card } from '../common/Card';
+import { PlainInput } from '../common/PlainInput';
+
+/** With `isExpanded`, the card has larger text and fills the rest of the page. */
+export function NotesCard({ value, isExpanded, onChange }) {
+  const styles = useResultStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Card title="Notes" style={[isExpanded && styles.expandedCard, isFocused && styles.focusedCard]}>
+      <PlainInput
+        aria-label="Notes"
+        placeholder="Anything to remember for next time"
+        multiline
+        maxLength={limits.maxNotesLength}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.notesInput, isExpanded && styles.largeNotesInput]}
+      />
+    </Card>
+  );
+}
