@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { refreshSummaries, storeCall } from '../api/queryCache';
@@ -15,8 +15,10 @@ import { showRequestError } from '../utils/forms';
 import { parseAmount } from '../utils/money';
 import { getFullName } from '../utils/names';
 import { parsePhone } from '../utils/phones';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useStartCalling } from './useStartCalling';
 
+const DISCARD_PROMPT = { title: 'Discard this call?', message: "It hasn't been added yet." };
 const FORM_FIELD_NAMES = {
   'contact.firstName': 'firstName',
   'contact.lastName': 'lastName',
@@ -86,12 +88,8 @@ export function useAddCallForm(routeParams) {
     onSuccess(call, { shouldStartCalling }) {
       storeCall(queryClient, call);
       refreshSummaries(queryClient, campaign.id);
-      // Unlike `goBack`, `popTo` is not intercepted by the discard guard.
-      const previousRoute = navigation.getState().routes.at(-2);
-      const closePage = () => navigation.popTo(previousRoute.name, undefined, { merge: true });
-      if (shouldStartCalling) return startCalling([call.id], { onError: closePage });
-      closePage();
-      showToast({ tone: 'success', message: `Added a call to ${getFullName(call.contact)}` });
+      if (shouldStartCalling) startCalling([call.id], { onError: () => navigation.goBack() });
+      else showToast({ tone: 'success', message: `Added a call to ${getFullName(call.contact)}` });
     },
     onError(error, request) {
       if (error.code !== 'duplicate_phone') return showRequestError(form, error, FORM_FIELD_NAMES);
@@ -99,6 +97,13 @@ export function useAddCallForm(routeParams) {
       setConflict({ contact: error.details.contact, request });
     },
   });
+
+  // The page closes after a render, so that the discard guard is already off.
+  const shouldClose = saveMutation.isSuccess && !saveMutation.variables.shouldStartCalling;
+  useDiscardGuard(form.formState.isDirty && !saveMutation.isSuccess, DISCARD_PROMPT);
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [shouldClose, navigation]);
 
   // The conflict names only the contact. The form also shows whether they can be called.
   const contactMutation = useMutation({

@@ -6,7 +6,7 @@ import { searchContacts } from '../api/services/contactsApi';
 import { useCampaign } from '../contexts/CampaignContext';
 import { useIsOnline } from '../stores/connectionStore';
 import { previewCalls } from '../stores/writeTypes';
-import { isContactMatch } from '../utils/contactSearch';
+import { createContactMatcher } from '../utils/contactSearch';
 import { useUnsentWrites } from './useWrites';
 
 const DEBOUNCE_DELAY_MS = 250;
@@ -23,7 +23,7 @@ function useDebouncedValue(value) {
 
 function searchCachedCalls(calls, search) {
   const contacts = [...new Map(calls.map((call) => [call.contactId, call.contact])).values()];
-  const matches = contacts.filter((contact) => isContactMatch(contact, search));
+  const matches = contacts.filter(createContactMatcher(search));
   return {
     contacts: matches.slice(0, MAX_CACHED_RESULT_COUNT),
     hasMore: matches.length > MAX_CACHED_RESULT_COUNT,

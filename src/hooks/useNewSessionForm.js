@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { addHours, startOfHour } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { refreshCampaign, storeSession } from '../api/queryCache';
 import { createSession } from '../api/services/sessionsApi';
 import { useCampaign } from '../contexts/CampaignContext';
-import { showRequestError } from '../utils/forms';
 import { useMembers } from './useCampaigns';
+import { useRequestForm } from './useRequestForm';
 
 const DEFAULT_DURATION_MIN = 60;
 
@@ -30,7 +29,7 @@ export function useNewSessionForm(callIds) {
   const principals = usePrincipalChoices();
   // Constant across retries, so that a lost response creates no second session.
   const [sessionId] = useState(randomUUID);
-  const form = useForm({
+  const { form, submit, isSubmitting } = useRequestForm({
     defaultValues: {
       title: '',
       principalId: null,
@@ -39,10 +38,7 @@ export function useNewSessionForm(callIds) {
       durationMin: DEFAULT_DURATION_MIN,
       callIds,
     },
-  });
-
-  const { mutate, isPending } = useMutation({
-    mutationFn: (values) =>
+    sendValues: (values) =>
       createSession(campaign.id, {
         id: sessionId,
         title: values.title.trim(),
@@ -56,7 +52,6 @@ export function useNewSessionForm(callIds) {
       refreshCampaign(queryClient, campaign.id);
       navigation.replace('CallList', { sessionId: session.id });
     },
-    onError: (error) => showRequestError(form, error),
   });
-  return { form, principals, submit: form.handleSubmit((values) => mutate(values)), isSaving: isPending };
+  return { form, principals, submit, isSaving: isSubmitting };
 }

@@ -1,7 +1,7 @@
 import { NO_SESSION_ID } from '../api/queryKeys';
 import { useCampaign } from '../contexts/CampaignContext';
 import { isCallable, isDue } from '../utils/calls';
-import { countSessionCalls } from '../utils/sessions';
+import { countSessionCalls, sumAskCents } from '../utils/sessions';
 import { useSessionCalls } from './useCalls';
 import { useCurrentUser } from './useCurrentUser';
 import { useNow } from './useNow';
@@ -13,7 +13,7 @@ export function findNextSession(openSessions, nextSessionId, userId) {
 }
 
 /**
- * Returns what the user calls next, with `nextSession` (or null) counted from its cached calls:
+ * Returns what the user calls next, with `nextSession` (or null) counted from its cached calls and due callbacks:
  * `{ session, calls, callbackCount, isLoading }`. Without a session, `calls` are the unassigned ones.
  */
 export function usePrincipalQueue(nextSession) {
@@ -40,8 +40,14 @@ export function usePrincipalQueue(nextSession) {
 
   // When a session starts, the server inserts the due callbacks after its first call.
   const pendingCalls = (sessionCalls ?? []).filter(isCallable);
+  const counts = sessionCalls ? countSessionCalls(sessionCalls) : nextSession;
   return {
-    session: { ...nextSession, ...(sessionCalls && countSessionCalls(sessionCalls)) },
+    session: {
+      ...nextSession,
+      ...counts,
+      pendingCount: counts.pendingCount + callbacks.length,
+      pendingAskCents: counts.pendingAskCents + sumAskCents(callbacks),
+    },
     calls: [...pendingCalls.slice(0, 1), ...callbacks, ...pendingCalls.slice(1)],
     callbackCount: callbacks.length,
     isLoading: false,

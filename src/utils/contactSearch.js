@@ -1,18 +1,29 @@
 import { normalizeForSearch } from './names';
 
 const PHONE_PATTERN = /^[\s().+-]*\d[\d\s().+-]*$/;
+const WORD_SEPARATOR_PATTERN = /[\s.,@&+_/()-]+/;
 
-/** Returns true if `search` is part of a phone number of `contact`, or each of its words is in the details. */
-export function isContactMatch(contact, search) {
+// Normalizing thousands of contacts on each keystroke is slow on Hermes.
+const wordsByContact = new WeakMap();
+
+const splitWords = (text) => normalizeForSearch(text).split(WORD_SEPARATOR_PATTERN);
+
+function getContactWords(contact) {
+  const { firstName, lastName, email, employer } = contact;
+  if (!wordsByContact.has(contact))
+    wordsByContact.set(contact, splitWords([firstName, lastName, email, employer].join(' ')));
+  return wordsByContact.get(contact);
+}
+
+/** Returns a predicate for contacts that matches part of a phone number, or word prefixes as the server does. */
+export function createContactMatcher(search) {
   if (PHONE_PATTERN.test(search)) {
     const digits = search.replace(/\D/g, '');
-    return contact.phones.some((phone) => phone.e164.includes(digits));
+    return (contact) => contact.phones.some((phone) => phone.e164.includes(digits));
   }
-  const { firstName, lastName, email, employer } = contact;
-  const contactText = normalizeForSearch([firstName, lastName, email, employer].join(' '));
-  return normalizeForSearch(search)
-    .split(/\s+/)
-    .every((word) => contactText.includes(word));
+  const prefixes = splitWords(search);
+  return (contact) =>
+    prefixes.every((prefix) => getContactWords(contact).some((word) => word.startsWith(prefix)));
 }
 
 /** Returns the fields of a new contact that `search` gives: a phone number, an email address or a name. */

@@ -19,6 +19,6 @@ export function DuplicatePhoneSheet({ duplicate }) {
     },
   ];
   return (
-    <ActionSheet title={`${name} already has this number`} actions={actions} onClose={duplicate.dismiss} />
+    <ActionSheet title="A contact already has this number" actions={actions} onClose={duplicate.dismiss} />
   );
 }

@@ -16,12 +16,12 @@ function describeCaller({ callerName, askCents }) {
     .join(' · ');
 }
 
-function LiveStatus({ connectedAt, color }) {
+function LiveStatus({ connectedAt, prefix = '', color }) {
   const styles = useHomeStyles();
   const now = useNow(TIMER_INTERVAL_MS);
   return (
     <AppText variant="overline" color={color} style={styles.timer}>
-      {connectedAt ? `Live now · ${formatTimer(connectedAt, now)}` : 'Ringing'}
+      {connectedAt ? prefix + formatTimer(connectedAt, now) : 'Ringing'}
     </AppText>
   );
 }
@@ -34,7 +34,7 @@ export function LiveCallHeadline({ liveCall }) {
     <View style={styles.liveCall}>
       <View style={layoutStyles.row}>
         <View style={styles.liveDot} />
-        <LiveStatus connectedAt={liveCall.connectedAt} color="onPrimary" />
+        <LiveStatus connectedAt={liveCall.connectedAt} prefix="Live now · " color="onPrimary" />
       </View>
       <AppText variant="metric" color="onPrimary" numberOfLines={2}>
         {liveCall.contactName}

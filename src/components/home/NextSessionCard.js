@@ -24,8 +24,7 @@ function describeProgress(session, timeZone, now) {
   return { figure: countdown || 'Ready now', detail };
 }
 
-/** `callbackCount` is the number of due callbacks, which join `session` when it starts. */
-export function NextSessionCard({ session, callbackCount }) {
+export function NextSessionCard({ session }) {
   const navigation = useNavigation();
   const { timeZone } = useCampaign();
   const now = useNow();
@@ -36,15 +35,11 @@ export function NextSessionCard({ session, callbackCount }) {
     onOpen: () => openPage('CallList'),
   };
 
-  if (session.pendingCount + callbackCount > 0) {
+  if (session.pendingCount > 0) {
     return (
       <HeroCard
         {...heading}
-        {...describeProgress(
-          { ...session, pendingCount: session.pendingCount + callbackCount },
-          timeZone,
-          now,
-        )}
+        {...describeProgress(session, timeZone, now)}
         action={{ label: 'Start call time', icon: 'call', onPress: () => openPage('Dialer') }}
       />
     );

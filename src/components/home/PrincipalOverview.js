@@ -14,7 +14,7 @@ export function PrincipalOverview({ figures, dayName, nextSession }) {
   return (
     <>
       {session ? (
-        <NextSessionCard session={session} callbackCount={callbackCount} />
+        <NextSessionCard session={session} />
       ) : (
         <NoSessionCard calls={calls} callbackCount={callbackCount} isLoading={isLoading} />
       )}

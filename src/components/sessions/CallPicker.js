@@ -7,7 +7,7 @@ import { useSessionCalls } from '../../hooks/useCalls';
 import { showToast } from '../../stores/feedbackStore';
 import { useSessionStyles } from '../../styles/sessionStyles';
 import { isCallable } from '../../utils/calls';
-import { isContactMatch } from '../../utils/contactSearch';
+import { createContactMatcher } from '../../utils/contactSearch';
 import { formatMoney } from '../../utils/money';
 import { getFullName } from '../../utils/names';
 import { formatCount, pluralize } from '../../utils/numbers';
@@ -46,10 +46,10 @@ function CallOptions({ unassignedCalls, selectedIds, onChange }) {
     () => unassignedCalls.filter((call) => isCallable(call) && !call.callbackAt),
     [unassignedCalls],
   );
-  const matches = useMemo(
-    () => (deferredSearch ? calls.filter((call) => isContactMatch(call.contact, deferredSearch)) : calls),
-    [calls, deferredSearch],
-  );
+  const matches = useMemo(() => {
+    const isMatch = createContactMatcher(deferredSearch);
+    return deferredSearch ? calls.filter((call) => isMatch(call.contact)) : calls;
+  }, [calls, deferredSearch]);
   if (calls.length === 0) {
     return (
       <EmptyState

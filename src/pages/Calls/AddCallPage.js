@@ -9,7 +9,6 @@ import { CallPlanFields } from '../../components/contacts/CallPlanFields';
 import { DuplicatePhoneSheet } from '../../components/contacts/DuplicatePhoneSheet';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useAddCallForm } from '../../hooks/useAddCallForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 
@@ -19,9 +18,8 @@ export function AddCallPage({ route }) {
   const { role } = useCampaign();
   const isOnline = useIsOnline();
   const { form, submit, isSaving, duplicate } = useAddCallForm(route.params ?? {});
-  const { isDirty, errors } = form.formState;
+  const { errors } = form.formState;
   const sessionId = useWatch({ control: form.control, name: 'sessionId' });
-  useDiscardGuard(isDirty, { title: 'Discard this call?', message: "It hasn't been added yet." });
 
   const footer = (
     <>

@@ -1,14 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { refreshSummaries } from '../../api/queryCache';
 import { Button } from '../../components/common/Button';
-import { IconBox } from '../../components/common/IconBox';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
 import { Page } from '../../components/common/Page';
 import { QueryView } from '../../components/common/QueryView';
-import { SectionHeading } from '../../components/common/SectionHeading';
-import { PastSessions } from '../../components/sessions/PastSessions';
-import { SessionCard } from '../../components/sessions/SessionCard';
+import { SessionList } from '../../components/sessions/SessionList';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useOpenSessions } from '../../hooks/useSessions';
 
@@ -23,27 +18,7 @@ export function SessionsPage({ navigation }) {
       onRefresh={() => refreshSummaries(queryClient, campaign.id)}
       footer={<Button label="New session" icon="add" onPress={() => navigation.navigate('NewSession')} />}
     >
-      <QueryView query={sessionsQuery}>
-        {(sessions) => (
-          <>
-            <SectionHeading title="Coming up" />
-            {sessions.map((session) => (
-              <SessionCard key={session.id} session={session} />
-            ))}
-            {sessions.length === 0 && (
-              <ListGroup>
-                <ListRow
-                  title="Nothing scheduled"
-                  subtitle="A session is a block of time with a list of people to call."
-                  leading={<IconBox icon="calendar" />}
-                />
-              </ListGroup>
-            )}
-            <SectionHeading title="Past" />
-            <PastSessions />
-          </>
-        )}
-      </QueryView>
+      <QueryView query={sessionsQuery}>{(sessions) => <SessionList openSessions={sessions} />}</QueryView>
     </Page>
   );
 }
