@@ -48,11 +48,11 @@ function filterByRecipient(items, fieldName, recipient) {
 }
 
 /** Returns the routes that show and control the fakes. They have no authentication. */
-export function createDevRoutes({ context, emails }) {
+export function createDevRoutes({ context, emails, pushes }) {
   const { clock, telephony } = context.adapters;
   const routes = new Hono();
 
-  routes.get('/', async ({ html }) => html(renderPage(await getPageState({ context, emails }))));
+  routes.get('/', async ({ html }) => html(renderPage(await getPageState({ context, emails, pushes }))));
   for (const [filePath, contentType] of Object.entries(STATIC_FILE_TYPES)) {
     routes.get(`/${filePath}`, async ({ body }) =>
       body(await readFile(new URL(filePath, import.meta.url)), 200, {
@@ -62,6 +62,7 @@ export function createDevRoutes({ context, emails }) {
   }
 
   routes.get('/emails', ({ req, json }) => json(filterByRecipient(emails, 'to', req.query('to'))));
+  routes.get('/pushes', ({ json }) => json(pushes));
   routes.get('/code-calls', ({ req, json }) =>
     json(filterByRecipient(telephony.codeCalls, 'e164', req.query('to'))),
   );
@@ -77,6 +78,15 @@ export function createDevRoutes({ context, emails }) {
     const isLive = telephony.getLiveCalls().some((call) => call.attemptId === attemptId);
     if (!isLive) throw createNotFoundError('live call', attemptId);
     await telephony.emitEvent({ attemptId, ...req.valid('json') });
+    return body(null, 204);
+  });
+
+  routes.delete('/calls/:attemptId/listeners/:userId', async ({ req, body }) => {
+    await telephony.emitEvent({ ...req.param(), type: 'listenerLeft' });
+    return body(null, 204);
+  });
+  routes.delete('/lines/:userId', async ({ req, body }) => {
+    await telephony.closeLine(req.param('userId'));
     return body(null, 204);
   });
 

@@ -1,41 +1,32 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { createPushGateway } from '../src/adapters/pushGateway.js';
 import { createSmtpMailer } from '../src/adapters/smtpMailer.js';
 import { readConfig } from '../src/config.js';
 import { createApp } from '../src/createApp.js';
 import { createDatabase } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
-import { attempts } from '../src/db/schema/attempts.js';
 import { createLogger } from '../src/logger.js';
-import { endAttempt } from '../src/modules/attempts/liveState.js';
 import { startServer } from '../src/startServer.js';
 import { createFakeClock } from './clock.fake.js';
 import { createDevRoutes } from './createDevRoutes.js';
 import { seedDemoCampaign } from './demo/campaigns.js';
+import { startFakePushGateway } from './pushGateway.fake.js';
 import { startSmtpServer } from './startSmtpServer.js';
 import { createFakeTelephony } from './telephony.fake.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 export const ALL_INTERFACES_HOST = '0.0.0.0';
 
-function createDevConfig({ databaseUrl, smtpUrl, host, port }) {
+function createDevConfig({ databaseUrl, smtpUrl, pushGatewayUrl, host, port }) {
   const config = readConfig({
     DATABASE_URL: databaseUrl,
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'Pledgeline <no-reply@example.com>',
+    PUSH_GATEWAY_URL: pushGatewayUrl,
     HOST: host,
     PORT: port,
   });
   // The Expo preview can be on any port.
   return { ...config, corsOrigins: '*' };
-}
-
-/** The fake keeps its calls in memory, so no event will ever end an attempt of a previous run. */
-async function endOrphanedAttempts(context) {
-  const orphanedAttempts = await context.database
-    .select({ id: attempts.id })
-    .from(attempts)
-    .where(and(eq(attempts.channel, 'app'), isNull(attempts.endedAt)));
-  for (const { id } of orphanedAttempts) await endAttempt(context, id, 'error');
 }
 
 /**
@@ -63,14 +54,21 @@ export async function startDevServer({
     await migrateDatabase({ database, logger });
     const { url: smtpUrl, emails, stop: stopSmtpServer } = await startSmtpServer({ logger });
     cleanups.push(stopSmtpServer);
+    const pushGateway = await startFakePushGateway();
+    cleanups.push(pushGateway.stop);
 
-    const config = createDevConfig({ databaseUrl, smtpUrl, host, port });
+    const config = createDevConfig({ databaseUrl, smtpUrl, pushGatewayUrl: pushGateway.url, host, port });
     const clock = createFakeClock({ database, logger });
     if (startTime) await clock.setTime(startTime);
     const telephony = createFakeTelephony(telephonyOptions);
-    const adapters = { clock, telephony, mailer: createSmtpMailer(config) };
+    const adapters = {
+      clock,
+      telephony,
+      mailer: createSmtpMailer(config),
+      pushSender: createPushGateway(config.pushGateway),
+    };
     const { app, context } = createApp({ config, database, adapters, logger });
-    app.route('/dev', createDevRoutes({ context, emails }));
+    app.route('/dev', createDevRoutes({ context, emails, pushes: pushGateway.pushes }));
     if (isDemoSeeded) await seedDemoCampaign(context);
 
     const server = await startServer({ app, context }).catch(async (error) => {
@@ -81,7 +79,6 @@ export async function startDevServer({
     cleanups.push(() =>
       Promise.all(telephony.getLiveCalls().map((call) => telephony.hangUp(call.attemptId))),
     );
-    await endOrphanedAttempts(context);
 
     const url = `http://${host === ALL_INTERFACES_HOST ? LOOPBACK_HOST : host}:${server.port}`;
     return { url, port: server.port, stop, context, emails, ...adapters };

@@ -1,19 +1,72 @@
+import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 
 const EnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().min(3),
+  PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }).optional(),
+  PUSH_IOS_TOPIC: z.string().min(1).default('app.pledgeline'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   CORS_ORIGINS: z.string().default(''),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  CALL_COUNTRIES: z
+    .string()
+    .default('US,CA')
+    .transform((text) => text.split(',').map((country) => country.trim().toUpperCase()))
+    .refine(
+      (countries) => countries.every((country) => isSupportedCountry(country)),
+      'must be ISO country codes, such as US,CA',
+    ),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
+const IceServersSchema = z.array(
+  z.object({
+    urls: z.union([z.string(), z.array(z.string())]),
+    username: z.string().optional(),
+    credential: z.string().optional(),
+  }),
+);
+
+function parseJson(text, context) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue({ code: 'custom', message: 'must be JSON' });
+    return z.NEVER;
+  }
+}
+
+/** Telephony is optional, but once one of these variables is set, all without a default are required. */
+const ASTERISK_VARIABLES = {
+  ASTERISK_ARI_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+    .regex(/\/ari\/?$/, 'must end in /ari'),
+  ASTERISK_ARI_USERNAME: z.string().min(1).default('pledgeline'),
+  ASTERISK_ARI_PASSWORD: z.string().min(24, 'must have at least 24 characters'),
+  ASTERISK_SIP_URL: z.url({ protocol: /^wss?$/, error: 'must be a ws:// or wss:// URL' }),
+  ASTERISK_CALLER_ID: z.e164('must be an E.164 number'),
+  ASTERISK_ICE_SERVERS: z.string().transform(parseJson).pipe(IceServersSchema).default([]),
+};
+
+function getAsteriskSettings(data) {
+  return {
+    ariUrl: data.ASTERISK_ARI_URL,
+    ariUsername: data.ASTERISK_ARI_USERNAME,
+    ariPassword: data.ASTERISK_ARI_PASSWORD,
+    sipUrl: data.ASTERISK_SIP_URL,
+    serviceCallerIdE164: data.ASTERISK_CALLER_ID,
+    iceServers: data.ASTERISK_ICE_SERVERS,
+  };
+}
+
 /** Returns the configuration in `environment`. Throws an error that names each missing or invalid variable. */
 export function readConfig(environment) {
-  const { data, error } = EnvironmentSchema.safeParse(environment);
+  const hasAsterisk = Object.keys(ASTERISK_VARIABLES).some((name) => environment[name] !== undefined);
+  const schema = hasAsterisk ? EnvironmentSchema.extend(ASTERISK_VARIABLES) : EnvironmentSchema;
+  const { data, error } = schema.safeParse(environment);
   if (error) {
     const problems = error.issues.map(({ path: [name], message }) =>
       environment[name] === undefined ? `${name} is not set` : `${name}: ${message}`,
@@ -24,10 +77,13 @@ export function readConfig(environment) {
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    pushGateway: data.PUSH_GATEWAY_URL && { url: data.PUSH_GATEWAY_URL, iosTopic: data.PUSH_IOS_TOPIC },
     host: data.HOST,
     port: data.PORT,
     corsOrigins: data.CORS_ORIGINS.split(',').filter(Boolean),
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+    callCountries: data.CALL_COUNTRIES,
     logLevel: data.LOG_LEVEL,
+    asterisk: hasAsterisk ? getAsteriskSettings(data) : undefined,
   };
 }

@@ -5,6 +5,7 @@ export const PRINCIPAL_ROLES = ['owner', 'principal'];
 export const CRM_SYSTEMS = ['ngp8', 'ngp7', 'campaigndeputy'];
 export const OPT_OUT_SOURCES = ['stop', 'staff', 'import'];
 export const SESSION_STATUSES = ['scheduled', 'active', 'done', 'cancelled'];
+export const PUSH_PLATFORMS = ['ios', 'android'];
 export const CALL_PRIORITIES = ['high', 'normal', 'low'];
 export const CALL_SOURCES = ['manual', 'csv', 'extension'];
 export const CALL_STATUSES = ['pending', 'in_progress', 'completed', 'skipped', 'voicemail_left', 'failed'];
@@ -18,8 +19,12 @@ export const OUTCOMES = [
   'refused',
 ];
 
-/** `app`: through the telephony adapter. `device`: the phone's own dialer. `logged`: no call was placed. */
-export const ATTEMPT_CHANNELS = ['app', 'device', 'logged'];
+/**
+ * `app`: through the telephony adapter, with audio in the app. `phone`: the same, with audio on a call to the
+ * user's own number. `device`: the phone's own dialer. `logged`: no call was placed.
+ */
+export const ATTEMPT_CHANNELS = ['app', 'phone', 'device', 'logged'];
+export const SERVER_CHANNELS = ['app', 'phone'];
 export const ATTEMPT_STATES = ['connecting', 'ringing', 'connected', 'ended', 'failed'];
 export const END_REASONS = [
   'caller_hangup',
@@ -28,14 +33,18 @@ export const END_REASONS = [
   'busy',
   'invalid_number',
   'error',
+  'dropped',
 ];
 
 /** Published as `info.x-limits` in the OpenAPI document, from which the app's copy is generated. */
 export const LIMITS = {
   maxAmountCents: 10_000_000,
   maxNoAnswerCount: 3,
+  maxListenerCount: 5,
   callingHoursStart: 8,
   callingHoursEnd: 21,
+  maxReminderCount: 5,
+  maxReminderOffsetMin: 7 * 24 * 60,
   maxPageSize: 500,
   maxBulkCallCount: 5000,
   maxContactIdCount: 50,

@@ -1,3 +1,5 @@
+import { createAsteriskTelephony } from './adapters/asterisk/createAsteriskTelephony.js';
+import { createPushGateway } from './adapters/pushGateway.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { systemClock } from './adapters/systemClock.js';
 import { readConfig } from './config.js';
@@ -16,12 +18,21 @@ async function runServer() {
   });
   await migrateDatabase({ database, logger });
 
-  const adapters = { clock: systemClock, mailer: createSmtpMailer(config), telephony: null };
+  const adapters = {
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    pushSender: config.pushGateway ? createPushGateway(config.pushGateway) : null,
+    telephony: config.asterisk
+      ? createAsteriskTelephony({ settings: config.asterisk, database, logger })
+      : null,
+  };
   const server = await startServer(createApp({ config, database, adapters, logger }));
+  await adapters.telephony?.start();
   logger.info({ host: config.host, port: server.port }, 'server is listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
+      await adapters.telephony?.stop();
       await server.stop();
       await database.$client.end();
     });

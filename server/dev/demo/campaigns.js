@@ -1,10 +1,14 @@
 import { randomBytes, randomInt } from 'node:crypto';
+import { addDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { runTransaction } from '../../src/db/database.js';
 import { users } from '../../src/db/schema/accounts.js';
 import { campaigns, memberships } from '../../src/db/schema/campaigns.js';
+import { invitations } from '../../src/db/schema/invitations.js';
+import { sessions } from '../../src/db/schema/sessions.js';
 import { issueAuthToken } from '../../src/modules/auth/authTokens.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
+import { syncReminders } from '../../src/modules/reminders/scheduling.js';
 import { insertCallHistory } from './insertCallHistory.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins.js';
 
@@ -49,6 +53,17 @@ async function insertTeam(transaction, logins, callerIdE164) {
   return { campaign, members };
 }
 
+/** Inserts an open invitation with no code. Resending it emails one. */
+async function insertInvitation(transaction, { campaign, email, clock }) {
+  await transaction.insert(invitations).values({
+    campaignId: campaign.id,
+    inviterId: campaign.ownerId,
+    email,
+    role: 'staff',
+    expiresAt: addDays(clock.now(), 5),
+  });
+}
+
 export async function hasDemoCampaign(executor) {
   return (await executor.$count(users, eq(users.email, DEMO_LOGINS[0].email))) > 0;
 }
@@ -59,6 +74,12 @@ export function seedDemoCampaign({ database, adapters: { clock } }) {
     if (await hasDemoCampaign(transaction)) return;
     const { campaign, members } = await insertTeam(transaction, DEMO_LOGINS, DEMO_CALLER_ID);
     await insertCallHistory(transaction, { campaign, principalId: members.principal.id, clock });
+    const demoSessions = await transaction
+      .select()
+      .from(sessions)
+      .where(eq(sessions.campaignId, campaign.id));
+    for (const session of demoSessions) await syncReminders(transaction, session, clock.now());
+    await insertInvitation(transaction, { campaign, email: 'invited@example.com', clock });
   });
 }
 

@@ -4,6 +4,7 @@ import { html } from 'hono/html';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { DEMO_TIME_ZONE } from '../demo/campaigns.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins.js';
+import { renderPushes } from './renderPushes.js';
 
 const SCENARIO_LABELS = {
   answer: 'Answers',
@@ -50,7 +51,7 @@ function renderCodes({ emailedCodes, codeCalls }) {
   const spokenCodes = codeCalls.map(({ e164, code }) => ({ code, recipient: formatPhone(e164) }));
   return html`<section id="codes" aria-live="polite">
     ${renderCodeList('Emailed code', emailedCodes, 'Create an account or reset a password, and the code appears here.')}
-    ${renderCodeList('Spoken code', spokenCodes, 'Verify a caller ID, and the code from the call appears here.')}
+    ${renderCodeList('Spoken code', spokenCodes, 'Verify a caller ID or your own phone, and the code from the call appears here.')}
   </section>`;
 }
 
@@ -94,18 +95,49 @@ function renderNextCall({ nextScenario }) {
   </section>`;
 }
 
-function renderLiveCall({ attemptId, contactName, e164, state }) {
+function describeLiveCall({ e164, state, callerLine, isCallerMuted, sentDigits, listeners }) {
+  return [
+    formatPhone(e164),
+    STATE_LABELS[state],
+    callerLine && `via ${formatPhone(callerLine.e164)}`,
+    isCallerMuted && 'caller muted',
+    sentDigits && `keys ${sentDigits}`,
+    listeners.length > 0 && `${listeners.length} listening`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Renders the buttons that simulate a lost connection of the caller or of a listener. */
+function renderDropButtons({ attemptId, callerLine, listeners }) {
+  const dropRequest = callerLine
+    ? { method: 'DELETE', path: `/lines/${callerLine.userId}` }
+    : { method: 'POST', path: `/calls/${attemptId}/events`, body: { type: 'ended', reason: 'dropped' } };
+  return [
+    renderRequestButton('Drop the caller', dropRequest),
+    ...listeners.map(({ userId, displayName }) =>
+      renderRequestButton(`Drop ${displayName}`, {
+        method: 'DELETE',
+        path: `/calls/${attemptId}/listeners/${userId}`,
+      }),
+    ),
+  ];
+}
+
+function renderLiveCall(liveCall) {
+  const { attemptId, contactName, state } = liveCall;
   const request = { method: 'POST', path: `/calls/${attemptId}/events` };
   const isConnected = state === 'connected';
   const hangUpEvent = { type: 'ended', reason: isConnected ? 'contact_hangup' : 'busy' };
   return html`<li class="row">
     <div>
       <strong>${contactName}</strong>
-      <p>${formatPhone(e164)} · ${STATE_LABELS[state]}</p>
+      <p>${describeLiveCall(liveCall)}</p>
     </div>
     <div class="buttons">
       ${!isConnected && renderRequestButton('Answer', { ...request, body: { type: 'answered' }, variant: 'answer' })}
       ${renderRequestButton(isConnected ? 'Hang up' : 'Reject', { ...request, body: hangUpEvent, variant: 'end' })}
+      ${renderDropButtons(liveCall)}
     </div>
   </li>`;
 }
@@ -180,7 +212,7 @@ export function renderPage(state) {
         <p id="error" role="alert" hidden></p>
         <main>
           ${renderCodes(state)} ${renderLogins(state)} ${renderNextCall(state)} ${renderLiveCalls(state)}
-          ${renderClock(state)} ${renderEmails(state)} ${renderSampleFile()}
+          ${renderClock(state)} ${renderPushes(state)} ${renderEmails(state)} ${renderSampleFile()}
         </main>
       </body>
     </html>`;

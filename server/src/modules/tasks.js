@@ -1,6 +1,22 @@
-import { expireAttempt } from './attempts/liveState.js';
+import { discardUnfinishedAttempt, expireAttempt, expirePlacement } from './attempts/recovery.js';
 import { deleteExpiredEmailCode, sendEmailCode } from './auth/tasks.js';
 import { queueDueCallbacks } from './calls/callbacks.js';
+import { closeIdleLine } from './lines/line.js';
+import { publishSavedNotes } from './notes/service.js';
+import { sendInvitation } from './team/tasks.js';
+import { sendCalendarEntry, sendReminder } from './reminders/tasks.js';
 
 /** The job queue's tasks by name. The names are stored with pending jobs, so a rename needs a migration. */
-export const tasks = { deleteExpiredEmailCode, sendEmailCode, expireAttempt, queueDueCallbacks };
+export const tasks = {
+  closeIdleLine,
+  discardUnfinishedAttempt,
+  expirePlacement,
+  publishSavedNotes,
+  deleteExpiredEmailCode,
+  sendEmailCode,
+  sendInvitation,
+  expireAttempt,
+  queueDueCallbacks,
+  sendReminder,
+  sendCalendarEntry,
+};

@@ -14,7 +14,14 @@ import { createHttpClient } from './httpClient.js';
 /** A Wednesday, 14:00 in Chicago: within calling hours from Hawaii to Eastern. */
 export const TEST_START_TIME = '2031-06-11T19:00:00.000Z';
 
-const TEST_CONFIG = { host: '127.0.0.1', port: 0, corsOrigins: [], trustedProxyCount: 0 };
+const TEST_CONFIG = {
+  host: '127.0.0.1',
+  port: 0,
+  corsOrigins: [],
+  trustedProxyCount: 0,
+  callCountries: ['US', 'CA'],
+  mailFrom: 'Pledgeline <no-reply@example.com>',
+};
 
 /** Starts another instance, with its own pool, on the database of `server` for the calling test. Returns its URL. */
 export async function startSecondInstance({ databaseUrl, context: { config, adapters, logger } }) {

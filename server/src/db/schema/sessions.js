@@ -16,6 +16,8 @@ export const sessions = pgTable(
     startAt: defineTimestamp().notNull(),
     durationMin: integer().notNull(),
     reminderOffsetsMin: integer().array().notNull().default([]),
+    // The SEQUENCE of the latest calendar entry, or 0 if the session never had one.
+    calendarRevision: integer().notNull().default(0),
     status: sessionStatus().notNull().default('scheduled'),
   },
   (table) => [index().on(table.campaignId, table.status, table.startAt)],

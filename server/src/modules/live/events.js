@@ -5,7 +5,13 @@
  * - `{ type: 'calls.changed', campaignId, principalIds?, contactIds? }`: the calls of `contactIds`, or any call
  * - `{ type: 'sessions.changed', campaignId, principalIds }`
  * - `{ type: 'attempt.changed', campaignId, principalIds, attemptId }`: the state of a live call
+ * - `{ type: 'attempt.started', campaignId, principalIds, attemptId, callId, sessionId, callerId }`
+ * - `{ type: 'notes.changed', campaignId, principalIds, attemptId, notesVersion, typingUserId? }`: each
+ *   process loads the text and forwards that
+ * - `{ type: 'line.changed', recipientId }`: for the sockets of that user
  * - `{ type: 'campaign.changed', campaignId }`
+ * - `{ type: 'reminder.due', recipientId, notification }`: goes to that user's sockets, in any campaign, and
+ *   carries the notification's text
  * - `{ type: 'access.changed', userId }`: not forwarded; the user's sockets are authorized again
  */
 
@@ -28,6 +34,32 @@ export function publishSessionChange({ liveEvents }, { campaignId, principalId }
   liveEvents.publish({ type: 'sessions.changed', campaignId, principalIds: [principalId] });
 }
 
+export function publishAttemptStart(
+  { liveEvents },
+  { id, campaignId, principalId, callId, sessionId, callerId },
+) {
+  liveEvents.publish({
+    type: 'attempt.started',
+    campaignId,
+    principalIds: [principalId, callerId],
+    attemptId: id,
+    callId,
+    sessionId,
+    callerId,
+  });
+}
+
+export function publishNotesChange({ liveEvents }, attempt, { typingUserId } = {}) {
+  liveEvents.publish({
+    type: 'notes.changed',
+    campaignId: attempt.campaignId,
+    principalIds: [attempt.principalId, attempt.callerId],
+    attemptId: attempt.id,
+    notesVersion: attempt.notesVersion,
+    typingUserId,
+  });
+}
+
 export function publishAttemptChange({ liveEvents }, attempt) {
   liveEvents.publish({
     type: 'attempt.changed',
@@ -35,4 +67,12 @@ export function publishAttemptChange({ liveEvents }, attempt) {
     principalIds: [attempt.principalId, attempt.callerId],
     attemptId: attempt.id,
   });
+}
+
+export function publishCampaignChange({ liveEvents }, campaignId) {
+  liveEvents.publish({ type: 'campaign.changed', campaignId });
+}
+
+export function publishAccessChange({ liveEvents }, userId) {
+  liveEvents.publish({ type: 'access.changed', userId });
 }

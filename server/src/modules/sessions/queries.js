@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { queryRow, queryRows } from '../../db/database.js';
-import { createNotFoundError } from '../../http/errors.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import { IdSchema, TimestampInputSchema } from '../../http/schemas.js';
 import { IS_CALLABLE } from '../calls/queries.js';
@@ -36,26 +36,35 @@ export const selectSessions = (sessionQuery) => `
       from pledges where session_id = session.id
     ) pledge_totals`;
 
+const IS_IN_RANGE = `start_at >= coalesce($6::timestamptz, '-infinity') and start_at < coalesce($7::timestamptz, 'infinity')`;
+
+const selectEarliestFirst = (condition) =>
+  `${selectSessions(`
+  select * from sessions where ${IS_SESSION_VISIBLE} and ${IS_IN_RANGE} and ${condition}
+    and ($3::timestamptz is null or (start_at, id) > ($3, $4))
+  order by start_at, id limit $5`)} order by session.start_at, session.id`;
+
 const LIST_QUERIES = {
-  open: `${selectSessions(`
-    select * from sessions where ${IS_SESSION_VISIBLE} and status in ('scheduled', 'active')
-      and ($3::timestamptz is null or (start_at, id) > ($3, $4))
-    order by start_at, id limit $5`)} order by session.start_at, session.id`,
+  all: selectEarliestFirst('true'),
+  open: selectEarliestFirst(`status in ('scheduled', 'active')`),
   past: `${selectSessions(`
-    select * from sessions where ${IS_SESSION_VISIBLE} and status in ('done', 'cancelled')
+    select * from sessions where ${IS_SESSION_VISIBLE} and ${IS_IN_RANGE} and status in ('done', 'cancelled')
       and ($3::timestamptz is null or (start_at, id) < ($3, $4))
     order by start_at desc, id desc limit $5`)} order by session.start_at desc, session.id desc`,
 };
 
 const SINGLE_SESSION_QUERY = selectSessions(`select * from sessions where ${IS_SESSION_VISIBLE} and id = $3`);
 
-export async function listSessions({ database, campaign, principalScopeId }, { period, limit, cursor }) {
+export async function listSessions({ database, campaign, principalScopeId }, query) {
+  const { period, startFrom, startBefore, limit, cursor } = query;
   const sortKey = decodeCursor(cursor, CursorSchema) ?? [null, null];
   const rows = await queryRows(database, LIST_QUERIES[period], [
     principalScopeId,
     campaign.id,
     ...sortKey,
     limit + 1,
+    startFrom,
+    startBefore,
   ]);
   return createPage(rows, limit, (session) => [session.startAt, session.id]);
 }
@@ -66,15 +75,21 @@ export async function getSession({ database, campaign, principalScopeId }, sessi
   return session;
 }
 
-/** Returns the stored fields of a session that a request body refers to. Throws 404 if it is not visible. */
+/**
+ * Returns the stored fields of a session that calls are added to. Throws 404 if it is not visible and 409 if it
+ * is cancelled. In a transaction, the lock keeps it from being cancelled or changing its principal meanwhile.
+ */
 export async function requireSession(executor, { campaign, principalScopeId }, sessionId) {
   const session = await queryRow(
     executor,
     `select id, campaign_id as "campaignId", principal_id as "principalId", title, status,
        start_at as "startAt", duration_min as "durationMin"
-     from sessions where ${IS_SESSION_VISIBLE} and id = $3`,
+     from sessions where ${IS_SESSION_VISIBLE} and id = $3 for share`,
     [principalScopeId, campaign.id, sessionId],
   );
   if (!session) throw createNotFoundError('session', sessionId);
+  if (session.status === 'cancelled') {
+    throw new ApiError(409, 'session_cancelled', `session ${sessionId} is cancelled`);
+  }
   return session;
 }

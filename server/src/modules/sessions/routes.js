@@ -1,7 +1,15 @@
 import { ROLES } from '../../constants.js';
+import { cancelSession, createSession, duplicateSession, updateSession } from './planning.js';
 import { getSession, listSessions } from './queries.js';
-import { SessionInputSchema, SessionPageSchema, SessionQuerySchema, SessionSchema } from './schemas.js';
-import { carrySessionForward, createSession, finishSession, startSession } from './service.js';
+import {
+  SessionDuplicateSchema,
+  SessionInputSchema,
+  SessionPageSchema,
+  SessionPatchSchema,
+  SessionQuerySchema,
+  SessionSchema,
+} from './schemas.js';
+import { carrySessionForward, finishSession, startSession } from './service.js';
 
 const SESSION_ACCESS = { resource: 'session', roles: ROLES };
 
@@ -35,6 +43,36 @@ export const sessionRoutes = [
     access: SESSION_ACCESS,
     response: SessionSchema,
     handle: (context, { params }) => getSession(context, params.id),
+  },
+  {
+    operationId: 'updateSession',
+    summary: 'Edit or reschedule an open session. Its reminders and calendar entry follow',
+    method: 'patch',
+    path: '/sessions/{id}',
+    access: SESSION_ACCESS,
+    body: SessionPatchSchema,
+    response: SessionSchema,
+    handle: (context, { params, body }) => updateSession(context, params.id, body),
+  },
+  {
+    operationId: 'cancelSession',
+    summary: 'Cancel an open session and return its open calls to the unassigned list',
+    method: 'post',
+    path: '/sessions/{id}/cancel',
+    access: SESSION_ACCESS,
+    response: SessionSchema,
+    handle: (context, { params }) => cancelSession(context, params.id),
+  },
+  {
+    operationId: 'duplicateSession',
+    summary: 'Schedule a copy of a session. An omitted field keeps the value of the original',
+    method: 'post',
+    path: '/sessions/{id}/duplicate',
+    access: SESSION_ACCESS,
+    body: SessionDuplicateSchema,
+    status: 201,
+    response: SessionSchema,
+    handle: (context, { params, body }) => duplicateSession(context, params.id, body),
   },
   {
     operationId: 'startSession',

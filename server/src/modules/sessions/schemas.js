@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { SESSION_STATUSES } from '../../constants.js';
+import { LIMITS, SESSION_STATUSES } from '../../constants.js';
 import {
   createPageSchema,
   IdSchema,
@@ -9,6 +9,15 @@ import {
   TimestampSchema,
 } from '../../http/schemas.js';
 import { CallIdsSchema } from '../calls/schemas.js';
+
+const DEFAULT_REMINDER_OFFSETS_MIN = [60, 10];
+
+const DurationSchema = z.int().min(5).max(720);
+const ReminderOffsetsSchema = z
+  .array(z.int().min(1).max(LIMITS.maxReminderOffsetMin))
+  .max(LIMITS.maxReminderCount)
+  .overwrite((offsetsMin) => [...new Set(offsetsMin)].sort((left, right) => right - left))
+  .describe('Minutes before `startAt`. Stored without duplicates, largest first');
 
 export const SessionSchema = z
   .object({
@@ -37,9 +46,13 @@ export const SessionPageSchema = createPageSchema('SessionPage', SessionSchema);
 
 export const SessionQuerySchema = PageQuerySchema.extend({
   period: z
-    .enum(['open', 'past'])
+    .enum(['open', 'past', 'all'])
     .default('open')
-    .describe('`open`: scheduled and active, earliest first. `past`: done and cancelled, latest first'),
+    .describe(
+      '`open`: scheduled and active, earliest first. `past`: done and cancelled, latest first. `all`: earliest first',
+    ),
+  startFrom: TimestampInputSchema.optional().describe('Inclusive lower bound of `startAt`'),
+  startBefore: TimestampInputSchema.optional().describe('Exclusive upper bound of `startAt`'),
 });
 
 export const SessionInputSchema = z
@@ -48,7 +61,29 @@ export const SessionInputSchema = z
     title: NameSchema,
     principalId: IdSchema.optional().describe("Default: the user; for staff, the campaign's first principal"),
     startAt: TimestampInputSchema.optional().describe('If omitted, the session is active and starts now'),
-    durationMin: z.int().min(5).max(720).default(60),
+    durationMin: DurationSchema.default(60),
+    reminderOffsetsMin: ReminderOffsetsSchema.default(DEFAULT_REMINDER_OFFSETS_MIN),
     callIds: CallIdsSchema.default([]),
   })
   .openapi('SessionInput');
+
+export const SessionPatchSchema = z
+  .object({
+    title: NameSchema,
+    principalId: IdSchema.describe("The session's calls move to this principal"),
+    startAt: TimestampInputSchema.describe('Can change only while the session is scheduled'),
+    durationMin: DurationSchema,
+    reminderOffsetsMin: ReminderOffsetsSchema,
+    callIds: CallIdsSchema.describe('Calls to append to the session'),
+  })
+  .partial()
+  .openapi('SessionPatch');
+
+export const SessionDuplicateSchema = z
+  .object({
+    ...SessionPatchSchema.shape,
+    id: IdSchema.optional().describe('Makes the request idempotent'),
+    startAt: TimestampInputSchema,
+    isListCopied: z.boolean().default(true).describe('Adds a new pending call for each contact in the list'),
+  })
+  .openapi('SessionDuplicate');

@@ -1,78 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { and, asc, desc, eq, gt, inArray, ne } from 'drizzle-orm';
-import { PRINCIPAL_ROLES } from '../../constants.js';
+import { and, asc, eq, gt, ne } from 'drizzle-orm';
 import { queryRows, runTransaction } from '../../db/database.js';
-import { memberships } from '../../db/schema/campaigns.js';
 import { sessions } from '../../db/schema/sessions.js';
-import { ApiError, createFieldError } from '../../http/errors.js';
+import { ApiError } from '../../http/errors.js';
 import { addLocalDays } from '../../utils/timeZones.js';
 import { assignCalls } from '../calls/assignment.js';
 import { attachDueCallbacks, detachCallbacks } from '../calls/callbacks.js';
 import { IS_CALLABLE } from '../calls/queries.js';
-import { publishListChange, publishSessionChange } from '../live/events.js';
+import { publishSessionChange } from '../live/events.js';
+import { insertSession, publishChanges } from './planning.js';
 import { getSession, requireSession } from './queries.js';
-
-/** Allows for the time between opening the form and submitting it. */
-const START_TOLERANCE_MS = 5 * 60_000;
-
-async function resolvePrincipalId({ database, campaign, user, role }, requestedId) {
-  const principalId = requestedId ?? (role === 'staff' ? undefined : user.id);
-  const [membership] = await database
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.campaignId, campaign.id),
-        eq(memberships.status, 'active'),
-        inArray(memberships.role, PRINCIPAL_ROLES),
-        principalId && eq(memberships.userId, principalId),
-      ),
-    )
-    // The enum lists `owner` before `principal`.
-    .orderBy(desc(memberships.role), asc(memberships.createdAt))
-    .limit(1);
-  if (!membership || (role === 'principal' && principalId !== user.id)) {
-    throw createFieldError(
-      'principalId',
-      'invalid',
-      `principalId ${principalId} is not an available principal`,
-    );
-  }
-  return membership.userId;
-}
-
-function publishChanges(context, session, principalIds = []) {
-  publishSessionChange(context, session);
-  publishListChange(context, session.campaignId, [session.principalId, ...principalIds]);
-}
-
-export async function createSession(
-  context,
-  { id = randomUUID(), title, startAt, durationMin, callIds, ...input },
-) {
-  const now = context.adapters.clock.now();
-  if (startAt && new Date(startAt) < now - START_TOLERANCE_MS) {
-    throw createFieldError('startAt', 'in_past', `startAt ${startAt} is in the past`);
-  }
-  const session = {
-    id,
-    title,
-    durationMin,
-    campaignId: context.campaign.id,
-    principalId: await resolvePrincipalId(context, input.principalId),
-    startAt: startAt ? new Date(startAt) : now,
-    status: startAt ? 'scheduled' : 'active',
-  };
-  const principalIds = await runTransaction(context.database, async (transaction) => {
-    const { rowCount } = await transaction.insert(sessions).values(session).onConflictDoNothing();
-    if (rowCount === 0) return [];
-    const assignedPrincipalIds = await assignCalls(transaction, context, callIds, session);
-    if (session.status === 'active') await attachDueCallbacks(transaction, session, now);
-    return assignedPrincipalIds;
-  });
-  publishChanges(context, session, principalIds);
-  return getSession(context, id);
-}
 
 /** Sets the status of a session that is not cancelled, and returns its row. */
 async function setSessionStatus(transaction, sessionId, status) {
@@ -129,11 +65,8 @@ async function findOrCreateNextSession(transaction, { campaign, adapters }, sess
   const { campaignId, principalId, title, durationMin, reminderOffsetsMin } = session;
   const startAt = addLocalDays(now, 1, campaign.timeZone);
   startAt.setUTCMinutes(0, 0, 0);
-  const [createdSession] = await transaction
-    .insert(sessions)
-    .values({ campaignId, principalId, title, durationMin, reminderOffsetsMin, startAt })
-    .returning();
-  return createdSession;
+  const values = { campaignId, principalId, title, durationMin, reminderOffsetsMin, startAt };
+  return insertSession(transaction, values, now);
 }
 
 /** Finishes a session and moves its pending and skipped calls, as pending, to the principal's next one. */

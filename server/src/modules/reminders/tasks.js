@@ -1,0 +1,56 @@
+import { eq } from 'drizzle-orm';
+import { reminders } from '../../db/schema/notifications.js';
+import { pushToUser } from '../notifications/pushTokens.js';
+import { getNotificationSettings } from '../notifications/settings.js';
+import {
+  createCancellationEmail,
+  createInvitationEmail,
+  createReminderEmail,
+  createReminderNotification,
+} from './messages.js';
+import { findActiveMember, findSessionWithCampaign, findUnsentReminder } from './queries.js';
+
+// Both tasks decide from the current rows, because any of them can change after the job was enqueued.
+
+function isReminderCurrent(reminder, session, now) {
+  if (session?.status !== 'scheduled') return false;
+  return session.startAt.getTime() === reminder.startAt.getTime() && session.startAt > now;
+}
+
+/** Sends a reminder over the socket and as a push or, failing that, an email. A retry repeats the same id. */
+export async function sendReminder(context, { reminderId }) {
+  const { database, adapters, liveEvents } = context;
+  const now = adapters.clock.now();
+  const reminder = await findUnsentReminder(database, reminderId, now);
+  if (!reminder) return;
+  const session = await findSessionWithCampaign(database, reminder.sessionId);
+  if (!isReminderCurrent(reminder, session, now)) return;
+  const principal = await findActiveMember(database, session.campaignId, session.principalId);
+  if (!principal) return;
+  const settings = await getNotificationSettings(database, principal.id);
+  if (!settings.isReminderEnabled) return;
+
+  const notification = createReminderNotification(reminderId, session, now);
+  liveEvents.publish({ type: 'reminder.due', recipientId: principal.id, notification });
+  const timeToLiveSec = Math.ceil((session.startAt - now) / 1000);
+  const isPushed = await pushToUser(context, principal.id, { ...notification, timeToLiveSec });
+  if (!isPushed && settings.isReminderEmailEnabled) {
+    await adapters.mailer.send({ to: principal.email, ...createReminderEmail(reminderId, session, now) });
+  }
+  await database.update(reminders).set({ sentAt: now }).where(eq(reminders.id, reminderId));
+}
+
+/** Emails `userId` the session's calendar entry, or its cancellation if the session is no longer theirs. */
+export async function sendCalendarEntry({ config, database, adapters }, { sessionId, userId }) {
+  const session = await findSessionWithCampaign(database, sessionId);
+  if (!session) return;
+  const recipient = await findActiveMember(database, session.campaignId, userId);
+  if (!recipient) return;
+  const { isCalendarEmailEnabled } = await getNotificationSettings(database, userId);
+  if (!isCalendarEmailEnabled) return;
+
+  const isCancelled = session.status === 'cancelled' || session.principalId !== userId;
+  const createEmail = isCancelled ? createCancellationEmail : createInvitationEmail;
+  const options = { recipient, organizer: config.mailFrom, now: adapters.clock.now() };
+  await adapters.mailer.send({ to: recipient.email, ...createEmail(session, options) });
+}
