@@ -77,6 +77,8 @@ export function useCallPass({ sessionId, callId, contactId, e164 }) {
 
   return {
     query,
+    hasShownCall: shownCallId !== null,
+    refetchCalls: async () => sessionId && sessionQuery.refetch(),
     nextCall: laterCalls[0],
     position: callCount > 0 ? { number: Math.max(1, callCount - laterCalls.length), callCount } : null,
     requestedE164: openRequest?.e164,

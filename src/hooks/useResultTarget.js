@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useCampaign } from '../contexts/CampaignContext';
 import { previewContactResult } from '../stores/writePreviews';
 import { buildCorrectionTarget, buildIncomingCallTarget, buildWriteTarget } from '../utils/resultTargets';
+import { isOpenCall } from '../utils/sessions';
 import { useContactCalls } from './useCalls';
 import { useUnsentWrites } from './useWrites';
-
-const OPEN_STATUSES = ['pending', 'in_progress', 'skipped'];
 
 /** An unsent pledge is already the contact's open pledge, and must not be recorded a second time. */
 function applyUnsentResults(contact, writes) {
@@ -35,6 +34,6 @@ export function useResultTarget({ contact: contactParam, call, attempt, writeId 
   if (!contact) return null;
   if (attempt)
     return buildCorrectionTarget({ contact, call: findCall(attempt.callId), attempt, writes, timeZone });
-  const openCall = call ?? calls.find(({ status }) => OPEN_STATUSES.includes(status));
+  const openCall = call ?? calls.find(isOpenCall);
   return buildIncomingCallTarget({ contact, call: openCall, ...newFields });
 }

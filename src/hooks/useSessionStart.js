@@ -1,17 +1,26 @@
 import { useEffect, useRef } from 'react';
 import { useSession } from './useSessions';
-import { useEnqueueWrites } from './useWrites';
+import { useEnqueueWrites, useUnsentWrites } from './useWrites';
 
-/** Starts the session, once, as soon as `isCalling` is true. A finished session is reopened. */
-export function useSessionStart(sessionId, isCalling) {
+/**
+ * Starts a scheduled session once `isRequested` is true, and reopens a finished one if it also `hasCall` to make.
+ * Returns true until the server has answered the start, or has turned out to be unreachable.
+ */
+export function useSessionStart(sessionId, { isRequested, hasCall }) {
   const { data: session } = useSession(sessionId ?? null);
   const enqueueWrites = useEnqueueWrites();
+  const write = useUnsentWrites().find(
+    ({ type, payload }) => type === 'startSession' && payload.sessionId === sessionId,
+  );
   const isCheckedRef = useRef(false);
+  const isScheduled = session?.status === 'scheduled';
 
   useEffect(() => {
-    if (!session || !isCalling || isCheckedRef.current) return;
+    if (!session || !isRequested || !(isScheduled || hasCall) || isCheckedRef.current) return;
     isCheckedRef.current = true;
-    if (session.status === 'scheduled' || session.status === 'done')
+    if (isScheduled || session.status === 'done')
       enqueueWrites({ type: 'startSession', subject: session.title, payload: { sessionId: session.id } });
-  }, [session, isCalling, enqueueWrites]);
+  }, [session, isRequested, isScheduled, hasCall, enqueueWrites]);
+
+  return write ? !write.refusal && !write.isPostponed : isRequested && isScheduled;
 }

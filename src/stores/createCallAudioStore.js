@@ -6,8 +6,8 @@ export function createCallAudioStore(callAudio) {
     isMuted: false,
     isSpeakerOn: false,
 
-    async connect(audio) {
-      await callAudio.connect(audio);
+    async connect(audio, onDisconnected) {
+      await callAudio.connect(audio, { onDisconnected });
       callAudio.setMuted(get().isMuted);
       callAudio.setSpeakerOn(get().isSpeakerOn);
     },

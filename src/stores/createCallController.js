@@ -65,6 +65,15 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
     sendHangUp(getActiveCall().attemptId);
   }
 
+  /** Ends the call on the device at once, without waiting for the server. */
+  function hangUp() {
+    if (!isLive(getActiveCall())) return;
+    const { attemptId, connectedAt, isAccepted } = getActiveCall();
+    const durationSec = connectedAt && Math.max(0, Math.round((Date.now() - Date.parse(connectedAt)) / 1000));
+    updateActiveCall({ phase: 'ended', isHangUpRequested: true, durationSec });
+    if (isAccepted) sendHangUp(attemptId);
+  }
+
   /** The previous attempt is still live on the server if its hang-up was lost and its result is not sent yet. */
   async function requestDial(callId, input) {
     try {
@@ -79,7 +88,7 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
   async function connectCaller({ attemptId, channel }, phone, audio) {
     try {
       if (channel === 'device') await adapters.phoneDialer.openDialer(phone);
-      else await audioStore.getState().connect(audio);
+      else await audioStore.getState().connect(audio, hangUp);
       if (!isLive(getActiveCall())) audioStore.getState().disconnect();
     } catch {
       if (isCurrentAndLive(attemptId)) failCall(channel === 'device' ? 'dialer_failed' : 'audio_failed');
@@ -127,6 +136,7 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
     store,
     audioStore,
     dial,
+    hangUp,
     applyAttempt,
     isAttemptClosed: (attemptId) => closedAttemptIds.has(attemptId),
     clearRefusal: () => store.setState({ refusal: null }),
@@ -144,16 +154,6 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
       const { id: attemptId, e164, channel, sessionId, startedAt } = attempt;
       const activeCall = createActiveCall({ call, e164, channel, sessionId });
       openCall(mergeAttempt({ ...activeCall, attemptId, startedAt, phase: 'ended' }, attempt));
-    },
-
-    /** Ends the call on the device at once, without waiting for the server. */
-    hangUp() {
-      if (!isLive(getActiveCall())) return;
-      const { attemptId, connectedAt, isAccepted } = getActiveCall();
-      const durationSec =
-        connectedAt && Math.max(0, Math.round((Date.now() - Date.parse(connectedAt)) / 1000));
-      updateActiveCall({ phase: 'ended', isHangUpRequested: true, durationSec });
-      if (isAccepted) sendHangUp(attemptId);
     },
 
     /** Closes the attempt. With `isCallCompleted`, its call is not offered again in the current pass. */

@@ -18,7 +18,7 @@ export const useDialerStyles = createThemedStyles(({ colors }) => ({
     columnGap: SPACING.md,
     paddingVertical: SPACING.lg,
   },
-  historyLines: { flexShrink: 1, gap: 2 },
+  historyLines: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', gap: 2 },
 
   footer: { gap: SPACING.sm },
   actionRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -5,6 +5,7 @@ import { getPreferredPhone } from './phones';
 // Its `phase` is an attempt state: `connecting`, `ringing`, `connected`, `ended` or `failed`.
 
 const LIVE_PHASES = ['connecting', 'ringing', 'connected'];
+const UNANSWERED_REASONS = ['no_answer', 'busy', 'invalid_number'];
 
 export const getResultDraftKey = (id) => `result:${id}`;
 
@@ -37,9 +38,12 @@ export function mergeAttempt(activeCall, attempt) {
   // The timer runs on the device's clock, which can differ from the server's.
   const clockOffsetMs = Date.parse(activeCall.startedAt) - Date.parse(attempt.startedAt);
   const isDurationMeasured = attempt.channel === 'app' && attempt.connectedAt && attempt.endedAt;
+  // Audio cannot join a call that has already ended, and then the server knows the real cause.
+  const isFailureExplained = activeCall.phase === 'failed' && UNANSWERED_REASONS.includes(attempt.endReason);
   return {
     ...activeCall,
-    phase: isLive(activeCall) ? attempt.state : activeCall.phase,
+    phase: isLive(activeCall) || isFailureExplained ? attempt.state : activeCall.phase,
+    errorCode: isFailureExplained ? null : activeCall.errorCode,
     isAccepted: true,
     isMachineDetected: attempt.isMachineDetected,
     connectedAt:

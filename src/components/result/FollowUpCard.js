@@ -60,7 +60,7 @@ export function FollowUpCard({ form: { target, values, errors, setValues } }) {
         <SwitchRow
           icon="ban-outline"
           label="Do not call again"
-          hint={values.isDoNotCall ? 'No one on the campaign will be able to call.' : undefined}
+          hint={values.isDoNotCall ? 'Applies to the whole campaign' : undefined}
           value={values.isDoNotCall}
           onChange={(isDoNotCall) => setValues({ isDoNotCall })}
         />

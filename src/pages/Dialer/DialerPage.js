@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { Page } from '../../components/common/Page';
 import { QueryView } from '../../components/common/QueryView';
 import { CallResultView } from '../../components/dialer/CallResultView';
@@ -10,6 +9,7 @@ import { useCallController, useCallState } from '../../contexts/CallControllerCo
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useCallPass } from '../../hooks/useCallPass';
 import { useDialing } from '../../hooks/useDialing';
+import { usePassEnd } from '../../hooks/usePassEnd';
 import { useRequestedDial } from '../../hooks/useRequestedDial';
 import { useSessionStart } from '../../hooks/useSessionStart';
 import { formatCount } from '../../utils/numbers';
@@ -20,10 +20,10 @@ import { formatCount } from '../../utils/numbers';
  */
 export function DialerPage({ navigation, route: { params } }) {
   const { sessionId } = params;
-  const isFocused = useIsFocused();
   const { clearRefusal } = useCallController();
   const activeCall = useCallState((state) => state.activeCall);
-  const { query, nextCall, position, requestedE164, keepCall, skipCall } = useCallPass(params);
+  const pass = useCallPass(params);
+  const { query, nextCall, position, requestedE164, keepCall, skipCall } = pass;
   const dialing = useDialing(sessionId);
   const call = query.data;
   const title = position
@@ -32,16 +32,11 @@ export function DialerPage({ navigation, route: { params } }) {
   const showSummary = () => navigation.replace('SessionSummary', { sessionId });
 
   // Calling one chosen donor does not start their session. Going on to call a second one does.
-  const isCallingSession = params.callId ? activeCall && activeCall.call.id !== params.callId : call;
-  useSessionStart(sessionId, Boolean(isCallingSession));
-  useRequestedDial(params, call, dialing.dial);
+  const isRequested = !params.callId || Boolean(activeCall && activeCall.call.id !== params.callId);
+  const isSessionStarting = useSessionStart(sessionId, { isRequested, hasCall: Boolean(call) });
+  usePassEnd(pass, isSessionStarting, () => (sessionId ? showSummary() : navigation.goBack()));
+  useRequestedDial(params, call, dial);
   useEffect(() => clearRefusal, [clearRefusal]);
-
-  const isPassOver = call === null;
-  const leaveDialer = useEffectEvent(() => (sessionId ? showSummary() : navigation.goBack()));
-  useEffect(() => {
-    if (isPassOver && isFocused) leaveDialer();
-  }, [isPassOver, isFocused]);
 
   function discardCall(e164) {
     keepCall(call, e164);
@@ -55,7 +50,12 @@ export function DialerPage({ navigation, route: { params } }) {
   }
 
   function renderStep() {
-    if (!call) return <Page title="Call time">{!isPassOver && <QueryView query={query} />}</Page>;
+    if (!call)
+      return (
+        <Page title="Call time">
+          <QueryView query={{ error: query.error, refetch: query.refetch ?? pass.refetchCalls }} />
+        </Page>
+      );
     if (activeCall?.phase === 'failed')
       return (
         <FailedView activeCall={activeCall} call={call} title={title} onDial={dial} onDiscard={discardCall} />
