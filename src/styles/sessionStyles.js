@@ -20,6 +20,17 @@ export const useSessionStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 24,
     backgroundColor: colors.onPrimaryTint,
   },
+  summaryFigures: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.onPrimaryTint,
+  },
+  summaryFigure: { flexGrow: 1, minWidth: '25%', alignItems: 'center' },
   centeredText: { textAlign: 'center' },
 
   pickerControls: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },

@@ -25,7 +25,7 @@ export function SessionSummaryActions({ session, remainingCount, hasUnsentWrites
         color={blockReason ? 'warning' : 'textSecondary'}
         style={styles.centeredText}
       >
-        {blockReason ?? 'They move to the next session, or to a new one tomorrow.'}
+        {blockReason ?? 'To the next session, or a new one tomorrow.'}
       </AppText>
       <Button
         label={`Carry ${pluralize(remainingCount, 'call')} forward`}
