@@ -42,6 +42,8 @@ export function createDefaultHandlers(records) {
 
     listCampaigns: () => createPage(records.campaigns),
     listMembers: () => createPage(records.members),
+    listReceivedInvitations: () => createPage(records.receivedInvitations),
+    getUser: () => records.user,
     getHome: () => records.home,
 
     listSessions: ({ query }) =>

@@ -19,6 +19,7 @@ export function buildCampaign(fields) {
     country: 'US',
     callerIdE164: '+13125550100',
     callerIdVerified: true,
+    donationUrl: null,
     ownerId: USER.id,
     role: 'principal',
     ...fields,
@@ -99,8 +100,10 @@ export function buildCall({ contact: contactFields, ...fields } = {}) {
 
 export function buildAttempt(call, fields) {
   const now = new Date().toISOString();
+  const id = fields?.id ?? randomUUID();
   return {
-    id: randomUUID(),
+    id,
+    conferenceId: id,
     campaignId: CAMPAIGN_ID,
     callId: call.id,
     contactId: call.contactId,
@@ -124,7 +127,11 @@ export function buildAttempt(call, fields) {
     isPaid: false,
     callbackAt: null,
     notes: '',
+    notesVersion: 0,
     revision: 0,
+    isCallerMuted: false,
+    listenerIds: [],
+    listeners: [],
     ...fields,
   };
 }
@@ -138,6 +145,7 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
     capabilities: { hasTelephony: true },
     campaigns: [buildCampaign({ role })],
     members: [{ userId: USER.id, displayName: USER.displayName, role }],
+    receivedInvitations: [],
     sessions: [],
     calls: [],
     attempts: [],

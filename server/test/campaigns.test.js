@@ -32,6 +32,7 @@ describe('creating a campaign', () => {
       country: 'US',
       callerIdE164: '+13125550142',
       callerIdVerified: false,
+      donationUrl: null,
       ownerId: user.id,
       role: 'owner',
     });

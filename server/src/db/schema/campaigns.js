@@ -16,6 +16,7 @@ export const campaigns = pgTable(
     country: text().notNull().default('US'),
     callerIdE164: text('caller_id_e164').notNull(),
     callerIdVerified: boolean().notNull().default(false),
+    donationUrl: text(),
     ownerId: uuid()
       .notNull()
       .references(() => users.id),

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { authTokens } from '../../db/schema/accounts.js';
 import { generateToken, hashText } from '../../utils/tokens.js';
 
@@ -15,4 +15,10 @@ export async function revokeAuthToken(executor, tokenHash) {
 
 export async function revokeAllAuthTokens(executor, userId) {
   await executor.delete(authTokens).where(eq(authTokens.userId, userId));
+}
+
+export async function revokeOtherAuthTokens(executor, userId, keptTokenHash) {
+  await executor
+    .delete(authTokens)
+    .where(and(eq(authTokens.userId, userId), ne(authTokens.tokenHash, keptTokenHash)));
 }

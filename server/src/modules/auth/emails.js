@@ -2,7 +2,7 @@ import { CODE_LIFETIME_MIN } from './oneTimeCodes.js';
 
 // Anyone can cause these emails to be sent to any address, so they contain no text from the request.
 
-const joinParagraphs = (...paragraphs) => `${paragraphs.join('\n\n')}\n`;
+export const joinParagraphs = (...paragraphs) => `${paragraphs.join('\n\n')}\n`;
 
 export function createSignUpEmail(code) {
   return {

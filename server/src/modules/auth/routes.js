@@ -1,9 +1,13 @@
+import { changePassword, deleteAccount, updateProfile } from './account.js';
 import {
+  AccountDeletionInputSchema,
   CredentialsSchema,
+  PasswordChangeInputSchema,
   PasswordResetInputSchema,
   PasswordResetRequestSchema,
   SignInInputSchema,
   SignUpInputSchema,
+  UserPatchSchema,
   UserSchema,
   VerifyEmailInputSchema,
 } from './schemas.js';
@@ -76,5 +80,35 @@ export const authRoutes = [
     access: 'user',
     response: UserSchema,
     handle: ({ user }) => user,
+  },
+  {
+    operationId: 'updateProfile',
+    summary: "Change the user's name",
+    method: 'patch',
+    path: '/me',
+    access: 'user',
+    body: UserPatchSchema,
+    response: UserSchema,
+    handle: (context, { body }) => updateProfile(context, body),
+  },
+  {
+    operationId: 'changePassword',
+    summary: "Set a password and revoke all auth tokens but the request's. Field code: `wrong_password`",
+    method: 'put',
+    path: '/me/password',
+    access: 'user',
+    body: PasswordChangeInputSchema,
+    handle: (context, { body }) => changePassword(context, body),
+  },
+  {
+    operationId: 'deleteAccount',
+    summary:
+      'Leave every campaign and delete the user. ' +
+      'Code: 409 `owner_required` while they own a campaign. Field code: `wrong_password`',
+    method: 'post',
+    path: '/me/deletion',
+    access: 'user',
+    body: AccountDeletionInputSchema,
+    handle: (context, { body }) => deleteAccount(context, body),
   },
 ];

@@ -6,6 +6,7 @@ const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 200;
 
 const NewPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const CurrentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
 export const CodeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d+$/);
 
@@ -24,7 +25,7 @@ export const VerifyEmailInputSchema = z
   .openapi('VerifyEmailInput');
 
 export const SignInInputSchema = z
-  .object({ email: EmailSchema, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) })
+  .object({ email: EmailSchema, password: CurrentPasswordSchema })
   .openapi('SignInInput');
 
 export const PasswordResetRequestSchema = z.object({ email: EmailSchema }).openapi('PasswordResetRequest');
@@ -32,3 +33,13 @@ export const PasswordResetRequestSchema = z.object({ email: EmailSchema }).opena
 export const PasswordResetInputSchema = z
   .object({ email: EmailSchema, code: CodeSchema, password: NewPasswordSchema })
   .openapi('PasswordResetInput');
+
+export const UserPatchSchema = z.object({ displayName: NameSchema }).openapi('UserPatch');
+
+export const PasswordChangeInputSchema = z
+  .object({ currentPassword: CurrentPasswordSchema, newPassword: NewPasswordSchema })
+  .openapi('PasswordChangeInput');
+
+export const AccountDeletionInputSchema = z
+  .object({ currentPassword: CurrentPasswordSchema })
+  .openapi('AccountDeletionInput');

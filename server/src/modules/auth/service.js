@@ -2,6 +2,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { emailCodes, pendingSignUps, users } from '../../db/schema/accounts.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
+import { publishAccessChange } from '../live/events.js';
 import { consumeRateLimit, refundRateLimit, resetRateLimit } from '../rateLimits/service.js';
 import { issueAuthToken, revokeAllAuthTokens, revokeAuthToken } from './authTokens.js';
 import { checkEmailCode, consumeCodeEmailLimits, requestEmailCode } from './emailCodes.js';
@@ -92,12 +93,12 @@ export async function resetPassword(context, { email, code, password }) {
     await revokeAllAuthTokens(transaction, user.id);
     return issueCredentials(transaction, user);
   });
-  context.liveEvents.publish({ type: 'access.changed', userId: credentials.user.id });
+  publishAccessChange(context, credentials.user.id);
   await resetRateLimit(context, 'signInFailuresPerEmail', email);
   return credentials;
 }
 
-export async function signOut({ database, liveEvents, tokenHash, user }) {
-  await revokeAuthToken(database, tokenHash);
-  liveEvents.publish({ type: 'access.changed', userId: user.id });
+export async function signOut(context) {
+  await revokeAuthToken(context.database, context.tokenHash);
+  publishAccessChange(context, context.user.id);
 }

@@ -1,14 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../../db/schema/accounts.js';
 import { campaigns, memberships } from '../../db/schema/campaigns.js';
-import { createNotFoundError } from '../../http/errors.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import { NameCursorSchema } from './schemas.js';
 
 const IS_ACTIVE_MEMBERSHIP = eq(memberships.status, 'active');
 
 /** Returns the condition for the rows after `cursor`, or undefined for the first page. */
-function buildCursorCondition(cursor, nameColumn, idColumn) {
+export function buildCursorCondition(cursor, nameColumn, idColumn) {
   const sortKey = decodeCursor(cursor, NameCursorSchema);
   if (!sortKey) return undefined;
   const [name, id] = sortKey;
@@ -24,6 +24,7 @@ function selectUserCampaigns({ database, user }, condition) {
       country: campaigns.country,
       callerIdE164: campaigns.callerIdE164,
       callerIdVerified: campaigns.callerIdVerified,
+      donationUrl: campaigns.donationUrl,
       ownerId: campaigns.ownerId,
       role: memberships.role,
     })
@@ -55,4 +56,22 @@ export async function listMembers({ database, campaign }, { limit, cursor }) {
     .orderBy(users.displayName, users.id)
     .limit(limit + 1);
   return createPage(rows, limit, ({ displayName, userId }) => [displayName, userId]);
+}
+
+/** Returns the campaign's row. Changes to its team hold this lock, so that it always has exactly one owner. */
+export async function lockCampaign(transaction, campaignId) {
+  const [campaign] = await transaction
+    .select()
+    .from(campaigns)
+    .where(eq(campaigns.id, campaignId))
+    .for('no key update');
+  if (!campaign) throw createNotFoundError('campaign', campaignId);
+  return campaign;
+}
+
+/** Like `lockCampaign`, but throws 403 if a transfer has committed since the request was authorized. */
+export async function lockOwnedCampaign(transaction, { campaign, user }) {
+  const row = await lockCampaign(transaction, campaign.id);
+  if (row.ownerId !== user.id) throw new ApiError(403, 'forbidden', `user ${user.id} is no longer the owner`);
+  return row;
 }

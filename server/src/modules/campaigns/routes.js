@@ -4,13 +4,15 @@ import { placeCodeCall, verifyCallerId } from './callerId.js';
 import { getCampaign, listCampaigns, listMembers } from './queries.js';
 import {
   CallerIdCodeInputSchema,
+  CampaignDeletionInputSchema,
   CampaignInputSchema,
   CampaignPageSchema,
+  CampaignPatchSchema,
   CampaignSchema,
   CodeCallInputSchema,
   MemberPageSchema,
 } from './schemas.js';
-import { createCampaign } from './service.js';
+import { createCampaign, deleteCampaign, updateCampaign } from './service.js';
 
 const MEMBER_ACCESS = { resource: 'campaign', roles: ROLES };
 const OWNER_ACCESS = { resource: 'campaign', roles: ['owner'] };
@@ -45,6 +47,25 @@ export const campaignRoutes = [
     access: MEMBER_ACCESS,
     response: CampaignSchema,
     handle: (context, { params }) => getCampaign(context, params.id),
+  },
+  {
+    operationId: 'updateCampaign',
+    summary: 'Change the given settings. Field code: `invalid_url`',
+    method: 'patch',
+    path: '/campaigns/{id}',
+    access: OWNER_ACCESS,
+    body: CampaignPatchSchema,
+    response: CampaignSchema,
+    handle: (context, { body }) => updateCampaign(context, body),
+  },
+  {
+    operationId: 'deleteCampaign',
+    summary: "End the campaign's live calls and delete it with all its records. Field code: `name_mismatch`",
+    method: 'post',
+    path: '/campaigns/{id}/deletion',
+    access: OWNER_ACCESS,
+    body: CampaignDeletionInputSchema,
+    handle: (context, { body }) => deleteCampaign(context, body),
   },
   {
     operationId: 'listMembers',
