@@ -146,6 +146,11 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
     campaigns: [buildCampaign({ role })],
     members: [{ userId: USER.id, displayName: USER.displayName, role }],
     receivedInvitations: [],
+    notificationSettings: {
+      isReminderEnabled: true,
+      isReminderEmailEnabled: true,
+      isCalendarEmailEnabled: true,
+    },
     sessions: [],
     calls: [],
     attempts: [],

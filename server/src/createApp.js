@@ -4,9 +4,9 @@ import { cors } from 'hono/cors';
 import { ApiError, createValidationError, toApiError } from './http/errors.js';
 import { createOpenApiDocument } from './http/openApi.js';
 import { registerRoute } from './http/registerRoute.js';
-import { applyCallEvent } from './modules/attempts/liveState.js';
 import { createLiveEvents } from './modules/live/createLiveEvents.js';
 import { createSocketHandler } from './modules/live/socket.js';
+import { subscribeCallHandlers } from './modules/live/subscribeCallHandlers.js';
 import { routes } from './modules/routes.js';
 
 /** Each of the `trustedProxyCount` proxies appends one address to X-Forwarded-For; earlier ones can be forged. */
@@ -47,8 +47,6 @@ export function createApp({ config, database, adapters, logger }) {
     return honoContext.json({ error: { code, message, fields, details } }, status);
   });
 
-  adapters.telephony?.onEvent((event) =>
-    applyCallEvent(context, event).catch((error) => logger.error({ error }, 'applying a call event failed')),
-  );
+  subscribeCallHandlers(context);
   return { app, context };
 }

@@ -16,6 +16,7 @@ it('defaults to loopback with no trusted proxy and no CORS origin', () => {
     port: 3000,
     corsOrigins: [],
     trustedProxyCount: 0,
+    callCountries: ['US', 'CA'],
     logLevel: 'info',
   });
 });
@@ -44,6 +45,7 @@ it.each([
   ['SMTP_URL', 'https://mail.example.com'],
   ['PORT', '70000'],
   ['TRUSTED_PROXY_COUNT', '-1'],
+  ['CALL_COUNTRIES', 'US,XX'],
   ['LOG_LEVEL', 'verbose'],
 ])('names %s if it is %s', (name, value) => {
   expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name}: `);

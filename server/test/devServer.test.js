@@ -85,7 +85,7 @@ describe('startup', () => {
 
     await restartServer();
 
-    expect(await getAttempt()).toMatchObject({ state: 'failed', endReason: 'error' });
+    expect(await getAttempt()).toMatchObject({ state: 'failed', endReason: 'dropped' });
   });
 
   it('rejects if the port is in use', async () => {

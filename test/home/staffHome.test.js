@@ -11,6 +11,12 @@ it('runs the timer of a live call', async () => {
     contactName: 'Miriam Okafor',
     callerName: 'Elena Alvarez',
     askCents: 350_000,
+    callerId: randomUUID(),
+    principalId: null,
+    contactId: randomUUID(),
+    state: 'connected',
+    channel: 'app',
+    listenerCount: 0,
     connectedAt: new Date(Date.now() - 134_000).toISOString(),
   };
   await renderApp(createApi({ role: 'staff', home: { hasCalls: true, staff: { liveCalls: [liveCall] } } }));

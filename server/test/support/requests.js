@@ -43,14 +43,18 @@ export function moveCall(member, call, afterCall) {
   return member.put(`/calls/${call.id}/position`, { afterCallId: afterCall?.id ?? null });
 }
 
+export async function getAttempt(member, { id }) {
+  return requireSuccess(await member.get(`/attempts/${id}`));
+}
+
 /** Dials `call` and returns the attempt. */
 export async function dialCall(member, call, fields = {}) {
   return requireSuccess(await member.post(`/calls/${call.id}/dial`, fields)).attempt;
 }
 
 /** Dials `call`, has the contact answer, and returns the attempt. */
-export async function connectCall(server, member, call) {
-  const attempt = await dialCall(member, call);
+export async function connectCall(server, member, call, fields) {
+  const attempt = await dialCall(member, call, fields);
   await server.telephony.emitEvent({ attemptId: attempt.id, type: 'answered' });
   return attempt;
 }

@@ -25,6 +25,7 @@ export const attemptEndReason = pgEnum('attempt_end_reason', END_REASONS);
 export const attemptOutcome = pgEnum('attempt_outcome', OUTCOMES);
 
 export const LIVE_CALLER_INDEX = 'attempts_live_caller_index';
+export const LIVE_PRINCIPAL_INDEX = 'attempts_live_principal_index';
 export const LIVE_CONTACT_INDEX = 'attempts_live_contact_index';
 
 export const attempts = pgTable(
@@ -44,6 +45,9 @@ export const attempts = pgTable(
     endReason: attemptEndReason(),
     isMachineDetected: boolean().notNull().default(false),
     isOutsideHoursConfirmed: boolean().notNull().default(false),
+    isCallerMuted: boolean().notNull().default(false),
+    // True until the telephony adapter has accepted the call.
+    isPlacing: boolean().notNull().default(false),
     isDiscarded: boolean().notNull().default(false),
     startedAt: defineTimestamp().notNull(),
     connectedAt: defineTimestamp(),
@@ -56,6 +60,8 @@ export const attempts = pgTable(
     isPaid: boolean().notNull().default(false),
     callbackAt: defineTimestamp(),
     notes: text().notNull().default(''),
+    notesVersion: integer().notNull().default(0),
+    notesAuthorId: defineOptionalId(users),
     // 0 until the first result is saved.
     revision: integer().notNull().default(0),
     // { [revision]: hash of the uploaded result }, which identifies a repeated upload.
@@ -74,6 +80,9 @@ export const attempts = pgTable(
       .where(sql`outcome is null and not is_discarded`),
     uniqueIndex(LIVE_CALLER_INDEX)
       .on(table.callerId)
+      .where(sql`ended_at is null`),
+    uniqueIndex(LIVE_PRINCIPAL_INDEX)
+      .on(table.principalId)
       .where(sql`ended_at is null`),
     uniqueIndex(LIVE_CONTACT_INDEX)
       .on(table.contactId)

@@ -1,16 +1,22 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { SERVER_CHANNELS } from '../../constants.js';
 import { runTransaction } from '../../db/database.js';
 import { attempts } from '../../db/schema/attempts.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { refreshCallStatus } from '../calls/status.js';
 import { lockContact } from '../contacts/queries.js';
+import { scheduleIdleLineClose } from '../lines/line.js';
 import { publishAttemptChange, publishContactChange } from '../live/events.js';
 import { findAttempt } from './queries.js';
 
-const FAILURE_REASONS = ['invalid_number', 'error'];
+const FAILURE_REASONS = ['invalid_number', 'error', 'dropped'];
+/** How long an ended call stays `in_progress`, so that the caller's app can reopen its Result. */
+const RESULT_TIMEOUT_MS = 12 * 60 * 60_000;
 
 function getEndedColumns(attempt, reason, now) {
   // On the `device` channel, only a hang-up that precedes the result marks the real end of the call.
-  const isEndObserved = attempt.channel === 'app' || (reason === 'caller_hangup' && attempt.outcome === null);
+  const isEndObserved =
+    SERVER_CHANNELS.includes(attempt.channel) || (reason === 'caller_hangup' && attempt.outcome === null);
   const hasMeasuredDuration = attempt.connectedAt && isEndObserved;
   return {
     state: FAILURE_REASONS.includes(reason) && !attempt.connectedAt ? 'failed' : 'ended',
@@ -30,9 +36,20 @@ function getChangedColumns(attempt, event, now) {
   return null;
 }
 
-/** Calls `update(transaction, attempt)` under the contact's lock, publishes the change and returns the attempt. */
+async function enqueueEndJobs(transaction, { id: attemptId, channel, callerId, connectedAt, outcome }) {
+  if (connectedAt && !outcome) {
+    await enqueueJob(transaction, 'discardUnfinishedAttempt', { attemptId }, { delayMs: RESULT_TIMEOUT_MS });
+  }
+  if (channel === 'phone' && callerId) await scheduleIdleLineClose(transaction, callerId);
+}
+
+/**
+ * Calls `update(transaction, attempt)` under the contact's lock, publishes the change and returns the attempt.
+ * Returns undefined if `attemptId` is unknown.
+ */
 async function changeAttempt(context, attemptId, update) {
-  const { contactId } = await findAttempt(context.database, attemptId);
+  const { contactId } = (await findAttempt(context.database, attemptId)) ?? {};
+  if (!contactId) return undefined;
   const { contact, attempt, isCallChanged } = await runTransaction(context.database, async (transaction) => {
     const lockedContact = await lockContact(transaction, contactId);
     const changes = await update(transaction, await findAttempt(transaction, attemptId));
@@ -49,6 +66,7 @@ export function applyCallEvent(context, event) {
   return changeAttempt(context, event.attemptId, async (transaction, attempt) => {
     const columns = getChangedColumns(attempt, event, now);
     if (columns) await transaction.update(attempts).set(columns).where(eq(attempts.id, attempt.id));
+    if (columns?.endedAt) await enqueueEndJobs(transaction, attempt);
     const isCallChanged = columns?.state === 'connected';
     if (isCallChanged) await refreshCallStatus(transaction, attempt.callId);
     return { isCallChanged };
@@ -58,7 +76,7 @@ export function applyCallEvent(context, event) {
 /** Hangs up a live attempt. Has no effect on one that has ended. */
 export async function endAttempt(context, attemptId, reason = 'caller_hangup') {
   const attempt = await applyCallEvent(context, { attemptId, type: 'ended', reason });
-  if (attempt.channel === 'app') await context.adapters.telephony?.hangUp(attemptId);
+  if (SERVER_CHANNELS.includes(attempt?.channel)) await context.adapters.telephony?.hangUp(attemptId);
   return attempt;
 }
 
@@ -73,10 +91,4 @@ export async function discardAttempt(context, attemptId) {
     if (attempt.connectedAt) await refreshCallStatus(transaction, attempt.callId);
     return { isCallChanged: true };
   });
-}
-
-/** Ends an attempt whose hang-up was never reported, so that it blocks neither its caller nor its contact. */
-export async function expireAttempt(context, { attemptId }) {
-  const attempt = await findAttempt(context.database, attemptId);
-  if (attempt && !attempt.endedAt) await endAttempt(context, attemptId, 'error');
 }

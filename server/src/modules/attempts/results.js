@@ -1,3 +1,4 @@
+import { SERVER_CHANNELS } from '../../constants.js';
 import { queryRow, runTransaction } from '../../db/database.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { getLocalDate } from '../../utils/timeZones.js';
@@ -6,22 +7,24 @@ import { syncCallback } from '../calls/callbacks.js';
 import { findCall, lockCall } from '../calls/queries.js';
 import { refreshCallStatus } from '../calls/status.js';
 import { setWrongNumber } from '../contacts/service.js';
-import { publishAttemptChange, publishContactChange } from '../live/events.js';
+import { publishAttemptChange, publishContactChange, publishNotesChange } from '../live/events.js';
+import { replaceNotes } from '../notes/service.js';
 import { refreshPledges, resolvePledgeId } from '../pledges/service.js';
 import { endAttempt } from './liveState.js';
 import { ATTEMPT_COLUMNS } from './queries.js';
 
 const NO_PLEDGE = { pledgeId: null, pledgeCents: null, pledgeDate: null, isPaid: false };
 
+// The notes of an existing attempt are shared, so only `replaceNotes` changes them.
 const UPSERT_RESULT = `
   insert into attempts as attempt (
     id, campaign_id, call_id, contact_id, session_id, principal_id, caller_id, e164, started_at, ended_at,
     channel, state, duration_sec, outcome, pledge_id, pledge_cents, pledge_date, is_paid, callback_at, notes,
-    revision, result_hashes)
-  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9, 'logged', 'ended', $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+    revision, result_hashes, notes_author_id)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9, 'logged', 'ended', $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $7)
   on conflict (id) do update set
     e164 = $8, duration_sec = $10, outcome = $11, pledge_id = $12, pledge_cents = $13, pledge_date = $14, is_paid = $15,
-    callback_at = $16, notes = $17, revision = $18, result_hashes = attempt.result_hashes || $19, is_discarded = false
+    callback_at = $16, revision = $18, result_hashes = attempt.result_hashes || $19, is_discarded = false
   where attempt.call_id = $3
   returning ${ATTEMPT_COLUMNS}`;
 
@@ -51,7 +54,6 @@ function describeLoggedAttempt({ user, principalScopeId, adapters }, attemptId, 
     outcome: null,
     pledgeId: null,
     callbackAt: null,
-    notes: '',
     revision: 0,
   };
 }
@@ -81,8 +83,9 @@ async function resolvePledge(transaction, { campaign }, attempt, result) {
 
 async function writeResult(transaction, context, attempt, result) {
   const pledge = await resolvePledge(transaction, context, attempt, result);
-  const durationSec =
-    attempt.channel === 'app' ? attempt.durationSec : (result.durationSec ?? attempt.durationSec);
+  const durationSec = SERVER_CHANNELS.includes(attempt.channel)
+    ? attempt.durationSec
+    : (result.durationSec ?? attempt.durationSec);
   const saved = await queryRow(transaction, UPSERT_RESULT, [
     attempt.id,
     attempt.campaignId,
@@ -100,7 +103,7 @@ async function writeResult(transaction, context, attempt, result) {
     pledge.pledgeDate,
     pledge.isPaid,
     result.callbackAt,
-    result.notes ?? attempt.notes,
+    result.notes ?? '',
     result.revision,
     { [result.revision]: hashResult(result) },
   ]);
@@ -135,14 +138,18 @@ function requireRepeatedResult({ resultHashes, ...attempt }, result) {
   throw new ApiError(409, 'result_conflict', message, { details: { attempt } });
 }
 
-/** Stores `result` for the locked `call` and returns the attempt. */
+/** Stores `result` for the locked `call` and returns `{ attempt, areNotesChanged? }`. */
 async function storeResult(transaction, context, { attemptId, call, result }) {
   const stored = await findWritableAttempt(transaction, context, attemptId, call.id);
-  if (stored && result.revision <= stored.revision) return requireRepeatedResult(stored, result);
+  if (stored && result.revision <= stored.revision) return { attempt: requireRepeatedResult(stored, result) };
+  const notesChange =
+    stored && result.notes !== undefined
+      ? await replaceNotes(transaction, context, attemptId, result.notes)
+      : null;
   const previous = stored ?? describeLoggedAttempt(context, attemptId, call, result);
   const saved = await writeResult(transaction, context, previous, result);
   await applyResultEffects(transaction, context, { contact: call.contact, previous, saved });
-  return saved;
+  return { attempt: saved, areNotesChanged: Boolean(notesChange?.changedAttempt) };
 }
 
 /**
@@ -150,18 +157,22 @@ async function storeResult(transaction, context, { attemptId, call, result }) {
  * Repeating any earlier revision changes nothing; different content at such a revision is a 409.
  */
 export async function saveResult(context, attemptId, result) {
-  const { contact, attempt, call } = await runTransaction(context.database, async (transaction) => {
-    const lockedCall = await lockCall(transaction, result.callId);
-    return {
-      contact: lockedCall.contact,
-      attempt: await storeResult(transaction, context, { attemptId, call: lockedCall, result }),
-      call: await findCall({ ...context, database: transaction }, result.callId),
-    };
-  });
+  const { contact, attempt, areNotesChanged, call } = await runTransaction(
+    context.database,
+    async (transaction) => {
+      const lockedCall = await lockCall(transaction, result.callId);
+      return {
+        contact: lockedCall.contact,
+        ...(await storeResult(transaction, context, { attemptId, call: lockedCall, result })),
+        call: await findCall({ ...context, database: transaction }, result.callId),
+      };
+    },
+  );
 
   // The totals of the attempt's principal change even if the call is no longer theirs.
   publishContactChange(context, { ...contact, principalIds: [...contact.principalIds, attempt.principalId] });
   if (attempt.channel !== 'logged') publishAttemptChange(context, attempt);
+  if (areNotesChanged) publishNotesChange(context, attempt);
   // The hang-up request is lost if the phone goes offline during a call.
   return { attempt: attempt.endedAt ? attempt : await endAttempt(context, attemptId), call };
 }

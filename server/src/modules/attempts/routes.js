@@ -1,14 +1,17 @@
 import { ROLES } from '../../constants.js';
-import { PageQuerySchema } from '../../http/schemas.js';
+import { sendDigits, setCallerMuted } from './callerControls.js';
 import { dialCall } from './dial.js';
 import { discardAttempt, endAttempt } from './liveState.js';
 import { findAttempt, listContactAttempts } from './queries.js';
 import { saveResult } from './results.js';
 import {
   AttemptPageSchema,
+  AttemptQuerySchema,
   AttemptSchema,
   DialInputSchema,
   DialSchema,
+  DigitsInputSchema,
+  MuteInputSchema,
   ResultInputSchema,
   SavedResultSchema,
 } from './schemas.js';
@@ -20,7 +23,8 @@ export const attemptRoutes = [
     operationId: 'dialCall',
     summary:
       'Start an attempt. 409 codes: `do_not_call`, `outside_calling_hours`, `caller_id_unverified`, ' +
-      '`telephony_unavailable`, `caller_busy`, `contact_busy`',
+      '`telephony_unavailable`, `destination_not_allowed`, `phone_unverified`, `caller_busy`, `contact_busy`, ' +
+      '`principal_busy`. 429 `rate_limited`',
     method: 'post',
     path: '/calls/{id}/dial',
     access: { resource: 'call', roles: ROLES },
@@ -48,6 +52,27 @@ export const attemptRoutes = [
     handle: (context, { params }) => endAttempt(context, params.id),
   },
   {
+    operationId: 'sendDigits',
+    summary:
+      'Send keypad digits. Caller only. 409 codes: `call_ended`, `call_not_connected`, `telephony_unavailable`',
+    method: 'post',
+    path: '/attempts/{id}/digits',
+    access: ATTEMPT_ACCESS,
+    body: DigitsInputSchema,
+    handle: (context, { params, body }) => sendDigits(context, params.id, body),
+  },
+  {
+    operationId: 'setCallerMuted',
+    summary:
+      'Mute the caller at the media server. Caller only. 409 codes: `call_ended`, `telephony_unavailable`',
+    method: 'put',
+    path: '/attempts/{id}/mute',
+    access: ATTEMPT_ACCESS,
+    body: MuteInputSchema,
+    response: AttemptSchema,
+    handle: (context, { params, body }) => setCallerMuted(context, params.id, body),
+  },
+  {
     operationId: 'discardAttempt',
     summary: 'End an attempt without a result. No effect on a saved result',
     method: 'post',
@@ -72,7 +97,7 @@ export const attemptRoutes = [
     method: 'get',
     path: '/contacts/{id}/attempts',
     access: { resource: 'contact', roles: ROLES },
-    query: PageQuerySchema,
+    query: AttemptQuerySchema,
     response: AttemptPageSchema,
     handle: (context, { params, query }) => listContactAttempts(context, params.id, query),
   },

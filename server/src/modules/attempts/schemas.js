@@ -7,6 +7,7 @@ import {
   DateSchema,
   IdSchema,
   NotesSchema,
+  PageQuerySchema,
   TimestampInputSchema,
   TimestampSchema,
 } from '../../http/schemas.js';
@@ -16,6 +17,15 @@ const MAX_DURATION_SEC = 24 * 60 * 60;
 const MAX_REVISION = 1000;
 
 const E164Schema = z.string().regex(/^\+\d{4,17}$/);
+
+const ListenerSchema = z
+  .object({
+    userId: IdSchema,
+    displayName: z.string(),
+    disclosedAt: TimestampSchema.nullable().describe('When the caller acknowledged the disclosure prompt'),
+    isDisclosureRequired: z.boolean().describe('The caller must be prompted to tell the contact'),
+  })
+  .openapi('Listener');
 
 export const AttemptSchema = z
   .object({
@@ -43,30 +53,42 @@ export const AttemptSchema = z
     isPaid: z.boolean(),
     callbackAt: TimestampSchema.nullable(),
     notes: z.string(),
+    notesVersion: z.int().describe('Rises with each change of `notes`'),
     revision: z.int().describe('0 until a result is saved'),
+    conferenceId: IdSchema.describe('Equal to `id`'),
+    isCallerMuted: z.boolean().describe('Muted at the media server'),
+    listenerIds: z.array(IdSchema).describe('Every user who listened'),
+    listeners: z.array(ListenerSchema).describe('The current listeners. Empty once the call has ended'),
   })
   .openapi('Attempt');
 
 export const AttemptPageSchema = createPageSchema('AttemptPage', AttemptSchema);
 
+export const AttemptQuerySchema = PageQuerySchema.extend({
+  includeUnsaved: z.stringbool().default(false).describe('Also list ended attempts with notes but no result'),
+});
+
+export const AudioSchema = z
+  .record(z.string(), z.unknown())
+  .nullable()
+  .describe("Passed unchanged to the app's audio adapter");
+
+export const DigitsInputSchema = z
+  .object({ digits: z.string().regex(/^[0-9*#]{1,32}$/) })
+  .openapi('DigitsInput');
+
+export const MuteInputSchema = z.object({ isMuted: z.boolean() }).openapi('MuteInput');
+
 export const DialInputSchema = z
   .object({
     attemptId: IdSchema.optional().describe('Makes the request idempotent'),
     e164: E164Schema.optional().describe("Default: the contact's first number that is not flagged as wrong"),
-    channel: z.enum(['app', 'device']).default('app'),
+    channel: z.enum(['app', 'phone', 'device']).default('app'),
     isOutsideHoursConfirmed: z.boolean().default(false),
   })
   .openapi('DialInput');
 
-export const DialSchema = z
-  .object({
-    attempt: AttemptSchema,
-    audio: z
-      .record(z.string(), z.unknown())
-      .nullable()
-      .describe("Passed unchanged to the app's audio adapter"),
-  })
-  .openapi('Dial');
+export const DialSchema = z.object({ attempt: AttemptSchema, audio: AudioSchema }).openapi('Dial');
 
 export const ResultInputSchema = z
   .object({

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { ATTEMPT_CHANNELS, ATTEMPT_STATES } from '../../constants.js';
 import { DateSchema, IdSchema, TimestampSchema } from '../../http/schemas.js';
 import { AttemptSchema } from '../attempts/schemas.js';
 
@@ -13,6 +14,12 @@ const LiveCallSchema = z
     callerName: z.string().nullable(),
     askCents: z.int().nullable(),
     connectedAt: TimestampSchema.nullable(),
+    callerId: IdSchema.nullable(),
+    principalId: IdSchema.nullable(),
+    contactId: IdSchema,
+    state: z.enum(ATTEMPT_STATES),
+    channel: z.enum(ATTEMPT_CHANNELS),
+    listenerCount: z.int(),
   })
   .openapi('LiveCall');
 

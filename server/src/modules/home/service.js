@@ -1,6 +1,6 @@
 import { queryRow } from '../../db/database.js';
 import { IS_UNASSIGNED } from '../../db/schema/calls.js';
-import { ATTEMPT_COLUMNS } from '../attempts/queries.js';
+import { ATTEMPT_COLUMNS, CURRENT_LISTENERS } from '../attempts/queries.js';
 import { IS_CALLABLE } from '../calls/queries.js';
 
 // $1 is the campaign id and $2 the current time. `viewer` and `today` are defined in `HOME_QUERY`.
@@ -39,7 +39,9 @@ const PRINCIPAL_FIGURES = `
 const LIVE_CALLS = `
   select attempt.id as "attemptId", call.id as "callId", call.session_id as "sessionId",
     contact.first_name || ' ' || contact.last_name as "contactName", caller.display_name as "callerName",
-    call.ask_cents as "askCents", attempt.connected_at as "connectedAt"
+    call.ask_cents as "askCents", attempt.connected_at as "connectedAt", attempt.caller_id as "callerId",
+    attempt.principal_id as "principalId", attempt.contact_id as "contactId", attempt.state, attempt.channel,
+    (select count(*) from ${CURRENT_LISTENERS}) as "listenerCount"
   from attempts attempt
   join calls call on call.id = attempt.call_id
   join contacts contact on contact.id = attempt.contact_id

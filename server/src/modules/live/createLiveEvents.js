@@ -11,6 +11,7 @@ const RECONNECT_DELAY_MS = 1000;
  */
 export function createLiveEvents({ database, logger }) {
   const emitter = new EventEmitter();
+  const listenerPromises = new Set();
   let pendingPayloads = [];
   let flushPromise = null;
   let listenerClient = null;
@@ -53,7 +54,16 @@ export function createLiveEvents({ database, logger }) {
 
   return {
     start: connectListener,
-    on: (eventName, listener) => emitter.on(eventName, listener),
+
+    /** `listener` may return a promise, which must not reject. `stop` waits for it. */
+    on(eventName, listener) {
+      emitter.on(eventName, (event) => {
+        const promise = listener(event);
+        if (!promise) return;
+        listenerPromises.add(promise);
+        promise.finally(() => listenerPromises.delete(promise));
+      });
+    },
 
     /** Call after the transaction that made the change has committed. */
     publish(event) {
@@ -65,7 +75,9 @@ export function createLiveEvents({ database, logger }) {
       const client = listenerClient;
       listenerClient = null;
       clearTimeout(reconnectTimer);
-      await Promise.all([flushPromise, client?.end()]);
+      await client?.end();
+      await Promise.all(listenerPromises);
+      await flushPromise;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../db/database.js';
-import { createFieldError } from '../../http/errors.js';
+import { createFieldError, createNotFoundError } from '../../http/errors.js';
 
 /**
  * Returns the id of the pledge that a `pledged` result of `attempt` writes: `requestedId` to update a
@@ -12,6 +12,8 @@ export async function resolvePledgeId(transaction, attempt, requestedId) {
     'select id from attempts where (id = $1 or pledge_id = $1) and contact_id <> $2',
     [pledgeId, attempt.contactId],
   );
+  // A concurrent request has used the attempt's id for another contact.
+  if (foreignAttempt && !requestedId) throw createNotFoundError('attempt', attempt.id);
   if (foreignAttempt) {
     throw createFieldError('pledgeId', 'invalid', `pledge ${pledgeId} is not a pledge of this contact`);
   }
