@@ -10,20 +10,10 @@ function restoreDateSubclassing() {
   });
 }
 
-/** Playwright's own clock breaks subclasses of Date, which makes every TZDate show the browser's time zone. */
-function shiftClock(offsetMs) {
-  const getSystemTime = Date.now;
-  Date.now = () => getSystemTime() + offsetMs;
-  window.Date = new Proxy(Date, {
-    construct: (target, values, subclass) =>
-      Reflect.construct(target, values.length > 0 ? values : [Date.now()], subclass),
-  });
-}
-
 /** Makes the browser's clock run at the server's time. Call before the first page load. */
 export async function synchronizeClock(page) {
   const { time } = await requestApi('GET', '/dev/clock');
-  await page.addInitScript(shiftClock, new Date(time) - Date.now());
+  await page.context().clock.setSystemTime(time);
   await page.context().addInitScript(restoreDateSubclassing);
 }
 
