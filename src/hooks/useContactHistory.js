@@ -5,7 +5,8 @@ import { useUnsentWrites } from './useWrites';
 
 /**
  * Returns `{ entries, isLoading, error, refetch }`: the results of `contact`, newest first. An entry is
- * `{ id, result, attempt?, isUnsent? }`. Until the attempts load, the contact's last result stands for them.
+ * `{ id, result, attempt?, writeId? }`, where `writeId` marks an unsent result. The contact's last result is
+ * listed even if the attempts cannot be loaded.
  */
 export function useContactHistory(contact) {
   const writes = useUnsentWrites();
@@ -22,10 +23,10 @@ export function useContactHistory(contact) {
   const entriesById = new Map(attempts?.map((attempt) => [attempt.id, { result: attempt, attempt }]));
   if (contact.lastResult && !entriesById.has(contact.lastResult.attemptId))
     entriesById.set(contact.lastResult.attemptId, { result: contact.lastResult });
-  for (const { type, payload, createdAt } of writes) {
+  for (const { id: writeId, type, payload, createdAt } of writes) {
     if (type !== 'saveResult' || payload.contactId !== contact.id) continue;
     const result = { startedAt: createdAt, ...entriesById.get(payload.attemptId)?.result, ...payload.result };
-    entriesById.set(payload.attemptId, { result, isUnsent: true });
+    entriesById.set(payload.attemptId, { result, writeId });
   }
 
   const entries = [...entriesById]

@@ -7,6 +7,7 @@ const GROWING_INPUT = { padding: 0, fieldSizing: 'content' };
 export const useCallDetailStyles = createThemedStyles(({ colors }) => ({
   summaryCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minHeight: MIN_TOUCH_SIZE, gap: 2 },
+  wideIdentity: { flexBasis: '100%', marginBottom: SPACING.xs },
   ask: { maxWidth: '100%' },
   askLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
   askInput: {
@@ -26,6 +27,11 @@ export const useCallDetailStyles = createThemedStyles(({ colors }) => ({
   notesInput: {
     ...GROWING_INPUT,
     minHeight: MIN_TOUCH_SIZE,
+    // The touch target extends into the card's padding.
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg - 2,
+    marginTop: -SPACING.sm,
+    marginBottom: 2 - SPACING.lg,
     fontSize: 16,
     lineHeight: 22,
     textAlignVertical: 'top',

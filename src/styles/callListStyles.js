@@ -1,6 +1,7 @@
 import { createThemedStyles } from './createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
 
+export const AVATAR_COLUMN_WIDTH = 50;
 export const SWIPE_ACTION_WIDTH = 76;
 
 export const useCallListStyles = createThemedStyles(({ colors }) => ({
@@ -22,7 +23,8 @@ export const useCallListStyles = createThemedStyles(({ colors }) => ({
   },
   firstRowFrame: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastRowFrame: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  row: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+  rowClip: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  row: { flex: 1, flexDirection: 'row' },
   rowButton: {
     flex: 1,
     flexDirection: 'row',

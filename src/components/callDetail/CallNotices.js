@@ -26,7 +26,6 @@ export function CallNotices({ call }) {
       )}
       {call.status === 'skipped' && (
         <Notice
-          tone="neutral"
           icon="play-skip-forward"
           title="Skipped"
           message="This call won't come up during call time."

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, View } from 'react-native';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useContactCalls } from '../../hooks/useCalls';
 import { useContactHistory } from '../../hooks/useContactHistory';
 import { useCallDetailStyles } from '../../styles/callDetailStyles';
 import { formatDayAndTime } from '../../utils/dates';
@@ -23,7 +22,8 @@ function describeOutcome({ outcome, pledgeCents, isPaid }) {
   return `${isPaid ? 'Gave' : 'Pledged'} ${formatMoney(pledgeCents)}`;
 }
 
-function HistoryEntry({ entry: { result, isUnsent }, onPress }) {
+function HistoryEntry({ entry: { result, writeId }, onPress }) {
+  const isUnsent = Boolean(writeId);
   const styles = useCallDetailStyles();
   const { timeZone } = useCampaign();
   const { icon, tone } = OUTCOME_DISPLAY[result.outcome];
@@ -52,14 +52,12 @@ export function HistorySection({ call }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { contact } = call;
-  const { data: contactCalls } = useContactCalls(contact.id);
   const { entries, isLoading, error, refetch } = useContactHistory(contact);
 
-  function getPressHandler({ attempt, isUnsent }) {
-    if (isUnsent) return () => navigation.navigate('UnsentChanges');
+  function getPressHandler({ attempt, writeId }) {
+    if (writeId) return () => navigation.navigate('Result', { writeId });
     if (!attempt) return undefined;
-    const attemptCall = contactCalls?.find(({ id }) => id === attempt.callId);
-    return () => navigation.navigate('Result', { contact, call: attemptCall, attempt });
+    return () => navigation.navigate('Result', { contact, call, attempt });
   }
 
   return (

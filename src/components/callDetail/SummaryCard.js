@@ -13,12 +13,16 @@ import { Icon } from '../common/Icon';
 import { PlainInput } from '../common/PlainInput';
 import { Touchable } from '../common/Touchable';
 
+/** A longer name gets the card's full width, with the ask below it. */
+const MAX_NAME_LENGTH_BESIDE_ASK = 22;
+
 /** The contact's name, employer and time in `timeZones`, and the editable ask. */
 export function SummaryCard({ editor, timeZones, onEditName }) {
   const { call, savedField, saveCallField } = editor;
   const { colors } = useTheme();
   const styles = useCallDetailStyles();
   const localTime = formatLocalTime(useNow(), timeZones);
+  const name = getFullName(call.contact);
   const isSaved = savedField === 'askCents';
   const askField = useAutoSavedField({
     draftKey: `call:${call.id}:askCents`,
@@ -30,9 +34,13 @@ export function SummaryCard({ editor, timeZones, onEditName }) {
   return (
     <>
       <GradientCard style={styles.summaryCard}>
-        <Touchable accessibilityHint="Edits the name" onPress={onEditName} style={styles.identity}>
+        <Touchable
+          accessibilityHint="Edits the name"
+          onPress={onEditName}
+          style={[styles.identity, name.length > MAX_NAME_LENGTH_BESIDE_ASK && styles.wideIdentity]}
+        >
           <AppText variant="title" color="onPrimary">
-            {getFullName(call.contact)}
+            {name}
           </AppText>
           {Boolean(call.contact.employer) && (
             <AppText variant="secondary" color="onPrimary" numberOfLines={2}>
@@ -43,7 +51,7 @@ export function SummaryCard({ editor, timeZones, onEditName }) {
         </Touchable>
         <View style={styles.ask}>
           <View style={styles.askLabel}>
-            <AppText aria-hidden variant="overline" color="onPrimary">
+            <AppText aria-hidden={!isSaved} variant="overline" color="onPrimary">
               {isSaved ? 'Saved' : 'Ask'}
             </AppText>
             <Icon name={isSaved ? 'checkmark' : 'pencil'} size={12} color="onPrimary" />

@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { useCallListStyles } from '../../styles/callListStyles';
+import { AVATAR_COLUMN_WIDTH, useCallListStyles } from '../../styles/callListStyles';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { CALL_STATUS_DISPLAY } from '../../utils/labels';
 import { formatMoney } from '../../utils/money';
@@ -106,6 +106,7 @@ export const CallRow = memo(function CallRowContent({
   return (
     <View style={frameStyle}>
       <SwipeableRow
+        leadingWidth={hasAvatar ? AVATAR_COLUMN_WIDTH : 0}
         actions={actions.filter((action) => action.swipeColor)}
         onAction={(name) => onAction(name, call)}
       >
