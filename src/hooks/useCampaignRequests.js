@@ -8,7 +8,7 @@ function refreshCampaigns(queryClient) {
 }
 
 /** Stores `campaign` at once, so that it can be opened. The refetch restores the server's order. */
-function storeCampaign(queryClient, campaign) {
+export function storeCampaign(queryClient, campaign) {
   queryClient.setQueryData(queryKeys.campaigns(), (campaigns) => [
     ...campaigns.filter(({ id }) => id !== campaign.id),
     campaign,

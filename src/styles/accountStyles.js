@@ -15,6 +15,7 @@ export const useAccountStyles = createThemedStyles(({ colors }) => ({
   heroMark: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginBottom: SPACING.md },
   heroRings: { position: 'absolute', pointerEvents: 'none' },
   heroName: { letterSpacing: -0.8 },
+  heroTagline: { maxWidth: 280 },
   signInPanel: {
     gap: SPACING.md,
     padding: SPACING.xl + SPACING.xs,

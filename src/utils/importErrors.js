@@ -27,12 +27,12 @@ const FILE_REFUSALS = {
     message: `It has ${formatCount(columnCount)} and the limit is ${formatCount(maxColumnCount)}. Remove the ones you don't need.`,
   }),
   invalid_encoding: () => ({
-    title: "Some characters can't be read",
-    message: `Names in this file would come out garbled. ${SAVE_AS_CSV}`,
+    title: "This file can't be read",
+    message: `It's an Excel workbook, or its names would come out garbled. ${SAVE_AS_CSV}`,
   }),
   not_csv: () => ({
     title: "This isn't a CSV file",
-    message: `It looks like an Excel workbook or another kind of document. ${SAVE_AS_CSV}`,
+    message: `It's a web page or a formatted report. ${SAVE_AS_CSV}`,
   }),
   invalid_quotes: ({ row }) => ({
     title: 'A quotation mark is out of place',

@@ -4,15 +4,15 @@ import { getFieldRules } from '../../utils/forms';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
 
-/** The field `password` of the API schema `schemaName`. With `isNew`, a password manager offers to create one. */
-export function PasswordField({ schemaName, isNew = false, ...fieldProps }) {
+/** The field `name` of the API schema `schemaName`. With `isNew`, a password manager offers to create one. */
+export function PasswordField({ schemaName, name = 'password', isNew = false, ...fieldProps }) {
   const [isVisible, setIsVisible] = useState(false);
-  const { minLength } = limits.fields[schemaName].password;
+  const { minLength } = limits.fields[schemaName][name];
   return (
     <FormTextField
-      name="password"
+      name={name}
       label="Password"
-      rules={getFieldRules(schemaName, 'password')}
+      rules={getFieldRules(schemaName, name)}
       hint={isNew ? `At least ${minLength} characters.` : undefined}
       secureTextEntry={!isVisible}
       autoComplete={isNew ? 'new-password' : 'current-password'}

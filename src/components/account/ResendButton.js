@@ -33,7 +33,8 @@ export function ResendButton({ form, label, successMessage, requestCode }) {
     mutationFn: () => requestCode(),
     onSuccess() {
       restartCooldown();
-      form.reset({ ...form.getValues(), code: '' });
+      form.setValue('code', '');
+      form.clearErrors(['code', 'root']);
       form.setFocus('code');
       showToast({ tone: 'success', message: successMessage });
     },

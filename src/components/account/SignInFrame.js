@@ -26,7 +26,7 @@ function Rings() {
     <View aria-hidden style={[styles.heroRings, { top: 60 - center, right: 20 - center }]}>
       <Svg width={RINGS_SIZE} height={RINGS_SIZE}>
         {RING_RADII.map((radius) => (
-          <Circle key={radius} cx={center} cy={center} r={radius} fill={colors.onPrimary} opacity={0.035} />
+          <Circle key={radius} cx={center} cy={center} r={radius} fill={colors.onPrimary} opacity={0.03} />
         ))}
       </Svg>
     </View>
@@ -56,7 +56,7 @@ export function SignInFrame({ children }) {
           <AppText role="heading" variant="display" color="onPrimary" style={styles.heroName}>
             Pledgeline
           </AppText>
-          <AppText variant="large" color="onPrimary">
+          <AppText variant="large" color="onPrimary" style={styles.heroTagline}>
             Call your donors and log every pledge, from anywhere.
           </AppText>
         </View>

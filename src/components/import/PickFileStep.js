@@ -21,7 +21,7 @@ const GUIDELINES = [
   },
   {
     icon: 'call',
-    title: 'A name and a phone in each row',
+    title: 'A name and phone per row',
     subtitle: 'Asks, notes and giving history come along if you have them.',
   },
   {

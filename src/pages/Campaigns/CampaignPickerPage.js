@@ -1,5 +1,4 @@
 import { SetupPage } from '../../components/campaigns/SetupPage';
-import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -29,6 +28,7 @@ export function CampaignPickerPage({ navigation }) {
   return (
     <SetupPage
       title="Your campaigns"
+      subtitle={user.email}
       onRefresh={refreshCampaigns}
       footer={
         <Button
@@ -39,7 +39,6 @@ export function CampaignPickerPage({ navigation }) {
         />
       }
     >
-      <AppText color="textSecondary">{`Signed in as ${user.email}`}</AppText>
       {campaigns.length === 0 ? (
         <EmptyState icon="flag" title="No campaigns yet" message="Create one to start your call time." />
       ) : (
