@@ -27,12 +27,10 @@ async function runServer() {
       : null,
   };
   const server = await startServer(createApp({ config, database, adapters, logger }));
-  await adapters.telephony?.start();
   logger.info({ host: config.host, port: server.port }, 'server is listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
-      await adapters.telephony?.stop();
       await server.stop();
       await database.$client.end();
     });
