@@ -1,7 +1,7 @@
 import { createThemedStyles } from './createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
 
-export const AVATAR_COLUMN_WIDTH = 50;
+export const AVATAR_COLUMN_WIDTH = 52;
 export const SWIPE_ACTION_WIDTH = 76;
 
 export const useCallListStyles = createThemedStyles(({ colors }) => ({
