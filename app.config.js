@@ -1,5 +1,6 @@
 const path = require('node:path');
-const { withGradleProperties } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
+const privacyManifests = require('./privacyManifest');
 
 /** Must exceed the cache budget in src/stores/queryPersistence.js. Android's default is 6 MB. */
 const ASYNC_STORAGE_SIZE_MB = 96;
@@ -22,6 +23,19 @@ function withAsyncStorageSize(config) {
   });
 }
 
+/** Android 14 requires a foreground service to declare its types, and the library's manifest declares none. */
+function withCallServiceTypes(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    application.service = [
+      ...(application.service ?? []).filter((service) => service.$['android:name'] !== name),
+      { $: { 'android:name': name, 'android:foregroundServiceType': 'microphone|mediaPlayback' } },
+    ];
+    return manifestConfig;
+  });
+}
+
 module.exports = {
   name: 'Pledgeline',
   slug: 'pledgeline',
@@ -31,11 +45,26 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
-  ios: { bundleIdentifier: 'app.pledgeline', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.pledgeline',
+    privacyManifests,
+    config: { usesNonExemptEncryption: false },
+    // A call continues while the screen is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: 'app.pledgeline',
+    // Without this file from the operator's Firebase project, Android gets no device token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Cached donor data must not be copied to a cloud backup.
     allowBackup: false,
+    permissions: [
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+    ],
+    // The WebRTC plugin adds these for video calls.
+    blockedPermissions: ['android.permission.CAMERA', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon-foreground.png'),
       backgroundImage: resolveAsset('adaptive-icon-background.png'),
@@ -46,6 +75,10 @@ module.exports = {
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-localization',
+    [
+      'expo-notifications',
+      { icon: resolveAsset('notification-icon.png'), color: '#5563d6', defaultChannel: 'reminders' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -56,6 +89,15 @@ module.exports = {
         dark: { backgroundColor: '#0f0e17' },
       },
     ],
+    [
+      '@config-plugins/react-native-webrtc',
+      {
+        microphonePermission: 'Pledgeline uses the microphone for your calls.',
+        // App Store review requires this text because WebRTC links the camera API. It is never shown.
+        cameraPermission: 'Pledgeline does not use the camera.',
+      },
+    ],
     withAsyncStorageSize,
+    withCallServiceTypes,
   ],
 };

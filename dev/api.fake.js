@@ -101,6 +101,9 @@ export function createFakeApi(records) {
     setTokenRejected(value) {
       isTokenRejected = value;
     },
+    closeSockets(code) {
+      for (const socket of sockets) socket.onclose?.({ code });
+    },
     emitEvent(event) {
       for (const socket of sockets) socket.onmessage?.({ data: JSON.stringify(event) });
     },

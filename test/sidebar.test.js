@@ -11,10 +11,10 @@ it.each([
   ['owner', true],
   ['staff', false],
   ['principal', false],
-])('for the role %s, listing Caller ID is %s', async (role, isListed) => {
+])('for the role %s, listing Team is %s', async (role, isListed) => {
   await openSidebar(role);
 
-  expect(screen.queryByRole('button', { name: 'Caller ID' }) !== null).toBe(isListed);
+  expect(screen.queryByRole('button', { name: 'Team' }) !== null).toBe(isListed);
 });
 
 it('hides Import from a principal', async () => {

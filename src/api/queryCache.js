@@ -25,6 +25,14 @@ export function refreshCampaign(queryClient, campaignId) {
   return refreshQueries(queryClient, { queryKey: queryKeys.campaign(campaignId) });
 }
 
+/** Removes a campaign that the user has lost from their list, without waiting for the refetch. */
+export function removeCampaign(queryClient, campaignId) {
+  queryClient.setQueryData(queryKeys.campaigns(), (campaigns) =>
+    campaigns?.filter(({ id }) => id !== campaignId),
+  );
+  refreshQueries(queryClient, { queryKey: queryKeys.campaigns() });
+}
+
 /** Refetches the totals and histories that a change to a call affects. */
 export function refreshSummaries(queryClient, campaignId) {
   const keys = [queryKeys.home(campaignId), queryKeys.sessions(campaignId), queryKeys.contacts(campaignId)];

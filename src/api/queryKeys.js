@@ -4,13 +4,18 @@ export const NO_SESSION_ID = 'none';
 // Stored with the persisted cache: after changing a key's shape, raise CACHE_VERSION in queryPersistence.js.
 export const queryKeys = {
   capabilities: () => ['capabilities'],
+  notificationSettings: () => ['notificationSettings'],
+  user: () => ['user'],
+  receivedInvitations: () => ['receivedInvitations'],
   campaigns: () => ['campaigns'],
   campaign: (campaignId) => ['campaign', campaignId],
   home: (campaignId) => ['campaign', campaignId, 'home'],
   members: (campaignId) => ['campaign', campaignId, 'members'],
+  team: (campaignId) => ['campaign', campaignId, 'team'],
   sessions: (campaignId) => ['campaign', campaignId, 'sessions'],
   openSessions: (campaignId) => ['campaign', campaignId, 'sessions', 'open'],
   pastSessions: (campaignId) => ['campaign', campaignId, 'sessions', 'past'],
+  weekSessions: (campaignId, firstDate) => ['campaign', campaignId, 'sessions', 'week', firstDate],
   session: (campaignId, sessionId) => ['campaign', campaignId, 'sessions', sessionId],
   callLists: (campaignId) => ['campaign', campaignId, 'calls'],
   /** `filter` is `{ sessionId }` or `{ contactId }`. */

@@ -2,26 +2,27 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { createEventHandler } from '../api/createEventHandler';
 import { connectLiveSocket } from '../api/liveSocket';
-import { refreshQueries } from '../api/queryCache';
-import { queryKeys } from '../api/queryKeys';
+import { removeCampaign } from '../api/queryCache';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useWorkspace } from '../contexts/WorkspaceContext';
 import { subscribeToReconnect } from '../stores/connectionStore';
 import { handleTokenRejected, useCredentialsStore } from '../stores/credentialsStore';
+import { useShowReminder } from './useReminders';
 
 /** Keeps the cached data of a campaign current through the server's WebSocket. */
 export function useLiveUpdates(campaignId) {
   const { transport } = useAdapters();
   const { queryClient, writeQueue, queryPersistence } = useWorkspace();
+  const showReminder = useShowReminder();
 
   useEffect(() => {
     const socket = connectLiveSocket({
       transport,
       campaignId,
       token: useCredentialsStore.getState().token,
-      onEvent: createEventHandler({ queryClient, writeQueue, campaignId }),
+      onEvent: createEventHandler({ queryClient, writeQueue, campaignId, showReminder }),
       onTokenRejected: handleTokenRejected,
-      onAccessLost: () => refreshQueries(queryClient, { queryKey: queryKeys.campaigns() }),
+      onAccessLost: () => removeCampaign(queryClient, campaignId),
     });
     const unsubscribe = subscribeToReconnect(socket.reconnect);
     // In the background, timers stop and the system may close the socket or kill the app.
@@ -35,5 +36,5 @@ export function useLiveUpdates(campaignId) {
       subscription.remove();
       socket.disconnect();
     };
-  }, [transport, campaignId, queryClient, writeQueue, queryPersistence]);
+  }, [transport, campaignId, queryClient, writeQueue, queryPersistence, showReminder]);
 }

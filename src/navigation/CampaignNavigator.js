@@ -14,8 +14,15 @@ import { ResultPage } from '../pages/Dialer/ResultPage';
 import { ImportPage } from '../pages/Import/ImportPage';
 import { NewSessionPage } from '../pages/Sessions/NewSessionPage';
 import { SessionSummaryPage } from '../pages/Sessions/SessionSummaryPage';
+import { NotificationSettingsPage } from '../pages/Settings/NotificationSettingsPage';
+import { CampaignDetailsPage } from '../pages/Settings/CampaignDetailsPage';
+import { DeleteCampaignPage } from '../pages/Settings/DeleteCampaignPage';
 import { UnsentChangesPage } from '../pages/Sync/UnsentChangesPage';
+import { InviteMemberPage } from '../pages/Team/InviteMemberPage';
+import { TeamMemberPage } from '../pages/Team/TeamMemberPage';
+import { TransferOwnershipPage } from '../pages/Team/TransferOwnershipPage';
 import { clearFeedback } from '../stores/feedbackStore';
+import { accountScreens } from './accountScreens';
 import { SidebarNavigator } from './SidebarNavigator';
 import { StackContainer, StackScreen } from './StackContainer';
 
@@ -38,10 +45,17 @@ export function CampaignNavigator() {
         <StackScreen name="Dialer" component={DialerPage} options={{ gestureEnabled: false }} />
         <StackScreen name="Result" component={ResultPage} />
         <StackScreen name="Import" component={ImportPage} />
+        <StackScreen name="NotificationSettings" component={NotificationSettingsPage} />
         <StackScreen name="UnsentChanges" component={UnsentChangesPage} />
         <StackScreen name="CampaignPicker" component={CampaignPickerPage} />
         <StackScreen name="CreateCampaign" component={CreateCampaignPage} />
         <StackScreen name="CallerId" component={CallerIdPage} />
+        <StackScreen name="CampaignDetails" component={CampaignDetailsPage} />
+        <StackScreen name="DeleteCampaign" component={DeleteCampaignPage} />
+        <StackScreen name="InviteMember" component={InviteMemberPage} />
+        <StackScreen name="TeamMember" component={TeamMemberPage} />
+        <StackScreen name="TransferOwnership" component={TransferOwnershipPage} />
+        {accountScreens}
       </StackContainer>
     </CallControllerProvider>
   );

@@ -1,10 +1,14 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useWindowDimensions } from 'react-native';
 import { Sidebar } from '../components/sidebar/Sidebar';
+import { useCampaign } from '../contexts/CampaignContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { useLinkedSession } from '../hooks/useSessionLinks';
 import { UnassignedCallsPage } from '../pages/Calls/UnassignedCallsPage';
 import { HomePage } from '../pages/Home/HomePage';
 import { SessionsPage } from '../pages/Sessions/SessionsPage';
+import { SettingsPage } from '../pages/Settings/SettingsPage';
+import { TeamPage } from '../pages/Team/TeamPage';
 
 const MAX_SIDEBAR_WIDTH = 300;
 
@@ -12,7 +16,9 @@ const Drawer = createDrawerNavigator();
 
 export function SidebarNavigator() {
   const { colors } = useTheme();
+  const { role } = useCampaign();
   const { width } = useWindowDimensions();
+  useLinkedSession();
   const screenOptions = {
     headerShown: false,
     drawerType: 'front',
@@ -24,6 +30,8 @@ export function SidebarNavigator() {
       <Drawer.Screen name="Home" component={HomePage} />
       <Drawer.Screen name="Sessions" component={SessionsPage} />
       <Drawer.Screen name="UnassignedCalls" component={UnassignedCallsPage} />
+      {role === 'owner' && <Drawer.Screen name="Team" component={TeamPage} />}
+      <Drawer.Screen name="Settings" component={SettingsPage} />
     </Drawer.Navigator>
   );
 }

@@ -1,30 +1,25 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { queryKeys } from '../api/queryKeys';
 import { LaunchView } from '../components/common/LaunchView';
 import { QueryView } from '../components/common/QueryView';
 import { CampaignContext } from '../contexts/CampaignContext';
+import { useUserSync } from '../hooks/useAccount';
+import { useCampaignCacheCleanup } from '../hooks/useCampaignCacheCleanup';
 import { useCampaigns, useCampaignSelection } from '../hooks/useCampaigns';
-import { CallerIdPage } from '../pages/Campaigns/CallerIdPage';
-import { CampaignPickerPage } from '../pages/Campaigns/CampaignPickerPage';
-import { CreateCampaignPage } from '../pages/Campaigns/CreateCampaignPage';
+import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useForegroundPushes } from '../hooks/useReminders';
+import { useLinkedCampaign } from '../hooks/useSessionLinks';
 import { CampaignNavigator } from './CampaignNavigator';
-import { StackContainer, StackScreen } from './StackContainer';
+import { SetupNavigator } from './SetupNavigator';
 
 export function SignedInNavigator() {
-  const queryClient = useQueryClient();
   const campaignsQuery = useCampaigns();
   const [selectedCampaignId] = useCampaignSelection();
   const campaigns = campaignsQuery.data;
   const campaign = campaigns?.find(({ id }) => id === selectedCampaignId);
-
-  // Removes the cached donor data of a campaign that the user has left.
-  useEffect(() => {
-    if (!campaigns) return;
-    const [campaignKeyPrefix] = queryKeys.campaign();
-    const predicate = ({ queryKey: [, campaignId] }) => !campaigns.some(({ id }) => id === campaignId);
-    queryClient.removeQueries({ queryKey: [campaignKeyPrefix], predicate });
-  }, [campaigns, queryClient]);
+  useUserSync();
+  useCampaignCacheCleanup(campaigns);
+  usePushRegistration();
+  useForegroundPushes();
+  useLinkedCampaign();
 
   if (!campaigns) {
     return (
@@ -40,11 +35,5 @@ export function SignedInNavigator() {
       </CampaignContext>
     );
   }
-  return (
-    <StackContainer initialRouteName={campaigns.length > 0 ? 'CampaignPicker' : 'CreateCampaign'}>
-      <StackScreen name="CampaignPicker" component={CampaignPickerPage} />
-      <StackScreen name="CreateCampaign" component={CreateCampaignPage} />
-      <StackScreen name="CallerId" component={CallerIdPage} />
-    </StackContainer>
-  );
+  return <SetupNavigator campaigns={campaigns} />;
 }

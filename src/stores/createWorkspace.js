@@ -35,6 +35,13 @@ export function createWorkspace({ userId, token }) {
     restore: () =>
       Promise.all([writeQueue.restore(), draftStore.persist.rehydrate(), queryPersistence.restore()]),
 
+    /** Deletes the write queue and the drafts, which signing out keeps. For a deleted account. */
+    async erase() {
+      draftStore.setState(draftStore.getInitialState());
+      await writeQueue.erase();
+      draftStore.persist.clearStorage();
+    },
+
     /** Returns a function that stops all background work. */
     start() {
       const stopFunctions = [

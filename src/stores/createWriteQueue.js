@@ -162,6 +162,12 @@ export function createWriteQueue({ userId, queryClient, queryPersistence, isSign
       uploadWrites();
     },
 
+    /** Deletes every write, and the queue's storage key. */
+    async erase() {
+      await changeWrites(() => []);
+      await AsyncStorage.removeItem(storageKey);
+    },
+
     async discard(id) {
       await removeWrites([id]);
       uploadWrites();

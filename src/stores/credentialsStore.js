@@ -25,8 +25,17 @@ export async function saveCredentials({ token, user }) {
   useCredentialsStore.setState({ ...SIGNED_OUT_STATE, token, user });
 }
 
+/** Replaces the signed-in user's details with `user`, if it has their id and a different name. */
+export async function updateStoredUser(user) {
+  const { token, user: storedUser } = useCredentialsStore.getState();
+  if (storedUser?.id !== user.id || storedUser.displayName === user.displayName) return;
+  useCredentialsStore.setState({ user });
+  // After a failed write, the next launch fetches the user and repeats it.
+  await tokenStorage.write(JSON.stringify({ version: CREDENTIALS_VERSION, token, user })).catch(() => {});
+}
+
 /** Removes the token and the cached donor data. The user's write queue and drafts are kept. */
-async function clearCredentials(expiredEmail) {
+export async function clearCredentials(expiredEmail) {
   useCredentialsStore.setState({ ...SIGNED_OUT_STATE, expiredEmail });
   await Promise.all([tokenStorage.clear(), clearPersistedQueries()]);
 }

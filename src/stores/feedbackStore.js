@@ -1,10 +1,16 @@
 import { create } from 'zustand';
+import { describeError } from '../utils/errorMessages';
 
 export const useFeedbackStore = create(() => ({ toast: null, dialog: null }));
 
 /** Shows `{ message, tone?: 'success' | 'danger', action?: { label, onPress } }`, replacing the current toast. */
 export function showToast(toast) {
   useFeedbackStore.setState({ toast });
+}
+
+/** Shows a `RequestError` in the user's words. */
+export function showErrorToast(error) {
+  showToast({ tone: 'danger', message: describeError(error) });
 }
 
 export function hideToast() {

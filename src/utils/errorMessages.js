@@ -12,6 +12,9 @@ const ERROR_MESSAGES = {
   not_found: 'This is no longer available to you. It may have been deleted or given to someone else.',
   validation_failed: "Some of the details weren't accepted. Check them and try again.",
   body_too_large: 'That is too much to send at once.',
+  owner_required: 'A campaign needs an owner. Give it a new one, or delete it, first.',
+  invitation_unavailable: "That invitation is no longer open. Ask the campaign's owner for a new one.",
+  already_joined: "You're already on that campaign's team.",
   caller_id_taken: 'Another campaign already uses this number as its caller ID.',
   caller_id_unverified: "The campaign's caller ID isn't verified yet.",
   code_call_failed: "We couldn't call that number. Check it and try again.",
@@ -24,6 +27,8 @@ const ERROR_MESSAGES = {
   result_conflict: 'A different result was already saved for this call.',
   call_not_in_session: 'This call is no longer in a session.',
   session_cancelled: 'This session was cancelled.',
+  session_finished: 'This session has already finished.',
+  session_started: "This session has already started, so its time can't change.",
   no_remaining_calls: 'There are no calls left to carry forward.',
 };
 
@@ -38,6 +43,11 @@ export const FIELD_MESSAGES = {
   invalid_email: 'Enter an email address like name@example.com.',
   invalid_phone: 'Enter a full phone number with its area code.',
   unsupported_number: "We can't call this number. Use a regular mobile or office line.",
+  invalid_url: 'Enter a secure link, like https://example.com/donate.',
+  already_member: 'This person is already on the team.',
+  already_invited: "You've already invited this address. You can resend it from Team.",
+  name_mismatch: "This doesn't match the campaign's name.",
+  wrong_password: "That password isn't right. Check it and try again.",
   wrong_code: "That code isn't right. Check it and try again.",
   expired_code: 'That code has expired. Ask for a new one.',
 };

@@ -8,7 +8,8 @@ async function openCallerId({ callerIdVerified }) {
   api.respondWith('placeCodeCall', () => undefined);
   api.respondWith('verifyCallerId', () => Object.assign(campaign, { callerIdVerified: true }));
   const { user } = await renderApp(api);
-  await openSidebarItem(user, 'Caller ID');
+  await openSidebarItem(user, 'Settings');
+  await user.press(screen.getByRole('button', { name: /^Caller ID/ }));
   const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
   return { api, pressButton };
 }

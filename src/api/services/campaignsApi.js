@@ -8,6 +8,14 @@ export const fetchCampaigns = () => fetchAllPages('/campaigns');
 /** @param {Schemas['CampaignInput']} data */
 export const createCampaign = (data) => sendRequest('post', '/campaigns', { data });
 
+/** @param {Schemas['CampaignPatch']} data */
+export const updateCampaign = (campaignId, data) =>
+  sendRequest('patch', `/campaigns/${campaignId}`, { data });
+
+/** @param {Schemas['CampaignDeletionInput']} data */
+export const deleteCampaign = (campaignId, data) =>
+  sendRequest('post', `/campaigns/${campaignId}/deletion`, { data });
+
 /** @returns {Promise<Schemas['Member'][]>} */
 export const fetchMembers = (campaignId) => fetchAllPages(`/campaigns/${campaignId}/members`);
 

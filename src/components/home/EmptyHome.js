@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { EmptyState } from '../common/EmptyState';
+import { InviteTeamPrompt } from '../team/InviteTeamPrompt';
 
 export function EmptyHome() {
   const navigation = useNavigation();
@@ -18,12 +19,15 @@ export function EmptyHome() {
     );
   }
   return (
-    <EmptyState
-      icon="call"
-      title="Who will you call first?"
-      message="Bring in your donors from a spreadsheet or your CRM's export, or start with one name."
-      action={{ label: 'Import a CSV', icon: 'cloud-upload', onPress: () => navigation.navigate('Import') }}
-      secondaryAction={addAction}
-    />
+    <>
+      <EmptyState
+        icon="call"
+        title="Who will you call first?"
+        message="Bring in your donors from a spreadsheet or your CRM's export, or start with one name."
+        action={{ label: 'Import a CSV', icon: 'cloud-upload', onPress: () => navigation.navigate('Import') }}
+        secondaryAction={addAction}
+      />
+      <InviteTeamPrompt />
+    </>
   );
 }

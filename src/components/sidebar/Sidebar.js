@@ -2,7 +2,7 @@ import { useDrawerStatus } from '@react-navigation/drawer';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCampaign } from '../../contexts/CampaignContext';
-import { useCapabilities, useHome } from '../../hooks/useCampaigns';
+import { useHome } from '../../hooks/useCampaigns';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useUnsentWrites } from '../../hooks/useWrites';
@@ -46,7 +46,6 @@ export function Sidebar({ navigation, state }) {
   const confirmSignOut = useSignOut();
   const unsentCount = useUnsentWrites().length;
   const unassignedCount = useHome().data?.staff?.unassignedCallCount;
-  const hasTelephony = useCapabilities().data?.hasTelephony;
   const isPrincipal = campaign.role === 'principal';
 
   function openPage(routeName, params) {
@@ -91,13 +90,7 @@ export function Sidebar({ navigation, state }) {
       </AppText>
       <SidebarItem icon="person-add" label="Add a call" {...linkTo('AddCall')} />
       {!isPrincipal && <SidebarItem icon="document-text" label="Import a CSV" {...linkTo('Import')} />}
-      {campaign.role === 'owner' && hasTelephony && (
-        <SidebarItem
-          icon="shield-checkmark"
-          label="Caller ID"
-          {...linkTo('CallerId', { campaignId: campaign.id })}
-        />
-      )}
+      {campaign.role === 'owner' && <SidebarItem icon="people" label="Team" {...linkTo('Team')} />}
 
       <View style={styles.account}>
         <View style={styles.accountDetails}>
@@ -108,6 +101,7 @@ export function Sidebar({ navigation, state }) {
             {user.email}
           </AppText>
         </View>
+        <SidebarItem icon="settings" label="Settings" {...linkTo('Settings')} />
         <SidebarItem icon="log-out" label="Sign out" onPress={confirmSignOut} />
       </View>
     </ScrollView>

@@ -5,12 +5,15 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { InvitationCodeButton } from '../../components/team/InvitationCodeButton';
+import { ReceivedInvitationCard } from '../../components/team/ReceivedInvitationCard';
 import { useCampaign } from '../../contexts/CampaignContext';
-import { useCampaigns } from '../../hooks/useCampaigns';
+import { useCampaigns, useCampaignSelection } from '../../hooks/useCampaigns';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOpenCampaign } from '../../hooks/useOpenCampaign';
-import { showToast } from '../../stores/feedbackStore';
-import { describeError } from '../../utils/errorMessages';
+import { useReceivedInvitations } from '../../hooks/useReceivedInvitations';
+import { showErrorToast } from '../../stores/feedbackStore';
 import { ROLE_LABELS } from '../../utils/labels';
 
 export function CampaignPickerPage({ navigation }) {
@@ -19,10 +22,14 @@ export function CampaignPickerPage({ navigation }) {
   // `SignedInNavigator` renders no page until the campaigns are loaded.
   const { data: campaigns, refetch } = useCampaigns();
   const openCampaign = useOpenCampaign();
+  const [selectedCampaignId] = useCampaignSelection();
+  const invitationsQuery = useReceivedInvitations();
+  const invitations = invitationsQuery.data ?? [];
+  const isEmpty = campaigns.length === 0 && invitations.length === 0;
 
   async function refreshCampaigns() {
-    const { error } = await refetch();
-    if (error) showToast({ tone: 'danger', message: describeError(error) });
+    const [{ error }] = await Promise.all([refetch(), invitationsQuery.refetch()]);
+    if (error) showErrorToast(error);
   }
 
   return (
@@ -31,17 +38,42 @@ export function CampaignPickerPage({ navigation }) {
       subtitle={user.email}
       onRefresh={refreshCampaigns}
       footer={
-        <Button
-          label="Create a campaign"
-          icon="add"
-          variant={campaigns.length > 0 ? 'secondary' : 'primary'}
-          onPress={() => navigation.navigate('CreateCampaign')}
-        />
+        <>
+          <Button
+            label="Create a campaign"
+            icon="add"
+            variant={isEmpty ? 'primary' : 'secondary'}
+            onPress={() => navigation.navigate('CreateCampaign')}
+          />
+          <InvitationCodeButton />
+        </>
       }
     >
-      {campaigns.length === 0 ? (
-        <EmptyState icon="flag" title="No campaigns yet" message="Create one to start your call time." />
-      ) : (
+      {selectedCampaignId && !selectedCampaign && (
+        <Notice
+          tone="warning"
+          title="You no longer have access"
+          message="The campaign you had open was deleted, or you were removed from its team. Its call lists are no longer on this phone."
+        />
+      )}
+      {invitationsQuery.isError && (
+        <Notice
+          tone="neutral"
+          message="Couldn't check for invitations."
+          action={{ label: 'Check again', onPress: invitationsQuery.refetch }}
+        />
+      )}
+      {invitations.map((invitation) => (
+        <ReceivedInvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+      {isEmpty && (
+        <EmptyState
+          icon="flag"
+          title="No campaigns yet"
+          message="Create one, or ask a campaign's owner to invite you."
+        />
+      )}
+      {campaigns.length > 0 && (
         <ListGroup>
           {campaigns.map(({ id, name, role }) => (
             <ListRow

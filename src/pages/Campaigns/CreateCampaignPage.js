@@ -6,6 +6,7 @@ import { SetupPage } from '../../components/campaigns/SetupPage';
 import { TimeZoneField } from '../../components/campaigns/TimeZoneField';
 import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
+import { InvitationCodeButton } from '../../components/team/InvitationCodeButton';
 import { useCreateCampaign } from '../../hooks/useCampaignRequests';
 import { useCapabilities } from '../../hooks/useCampaigns';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -75,6 +76,7 @@ export function CreateCampaignPage({ navigation }) {
         }
         onSubmitEditing={submit}
       />
+      <InvitationCodeButton />
     </SetupPage>
   );
 }

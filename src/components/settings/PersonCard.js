@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { useLayoutStyles } from '../../styles/layoutStyles';
+import { useSettingsStyles } from '../../styles/settingsStyles';
+import { getInitials } from '../../utils/names';
+import { AppText } from '../common/AppText';
+import { GradientCard } from '../common/GradientCard';
+
+export function PersonCard({ person: { displayName, email }, caption }) {
+  const styles = useSettingsStyles();
+  const layoutStyles = useLayoutStyles();
+  return (
+    <GradientCard style={styles.personCard}>
+      <View aria-hidden style={styles.personInitials}>
+        <AppText variant="metric" color="onLight" allowFontScaling={false}>
+          {getInitials(displayName)}
+        </AppText>
+      </View>
+      <View style={layoutStyles.fill}>
+        {caption && (
+          <AppText variant="overline" color="onPrimary">
+            {caption}
+          </AppText>
+        )}
+        <AppText variant="metric" color="onPrimary" numberOfLines={3}>
+          {displayName}
+        </AppText>
+        <AppText variant="secondary" color="onPrimary" numberOfLines={2}>
+          {email}
+        </AppText>
+      </View>
+    </GradientCard>
+  );
+}
