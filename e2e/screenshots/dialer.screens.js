@@ -176,3 +176,19 @@ test('the correction of a saved result', async ({ page }) => {
   await expect(getHeading(page, 'Edit result')).toBeVisible();
   await captureScreen(page, 'result-correction');
 });
+
+test('the edit of a result that conflicts with one saved by staff', async ({ page }) => {
+  const { principal, staff, calls } = await createTeamWithDonor();
+  await openDialer(page, principal);
+  await page.route(`${API_URL}/attempts/*/result`, async (route) => {
+    const { pathname } = new URL(route.request().url());
+    await staff.request('PUT', pathname, { callId: calls[0].id, outcome: 'pledged', pledgeCents: 100_000 });
+    await route.continue();
+  });
+  await getButton(page, 'Log result').click();
+  await getOption(page, 'Pledged').click();
+  await getButton(page, 'Save & next').click();
+  await getButton(page, '1 result not saved').click();
+  await getButton(page, 'Edit').click();
+  await captureWithText(page, 'Already saved as', 'result-conflict');
+});

@@ -16,7 +16,7 @@ function confirmOutsideHours(contact, timeZones) {
   return requestConfirmation({
     icon: 'moon',
     title: 'Outside calling hours',
-    message: `It's ${formatLocalTime(new Date(), timeZones)} for ${contact.firstName}. Calls usually go out between 8 AM and 9 PM.`,
+    message: `It's ${formatLocalTime(new Date(), timeZones)} for ${contact.firstName}. Calls usually go out between 8\u00a0AM and 9\u00a0PM.`,
     confirmLabel: 'Call anyway',
     cancelLabel: 'Not now',
   });

@@ -1,6 +1,12 @@
 import { createStore } from 'zustand';
 import { dialCall, hangUpAttempt } from '../api/services/attemptsApi';
-import { createActiveCall, getResultDraftKey, isLive, mergeAttempt } from '../utils/activeCall';
+import {
+  createActiveCall,
+  getActiveCallDraftKey,
+  getResultDraftKey,
+  isLive,
+  mergeAttempt,
+} from '../utils/activeCall';
 import { createCallAudioStore } from './createCallAudioStore';
 import { setDraft } from './createDraftStore';
 
@@ -20,7 +26,7 @@ function restoreActiveCall(draft, closedAttemptIds) {
  * - `canResume`: true until a call is opened or `markResumeChecked` is called
  */
 export function createCallController({ adapters, campaignId, workspace: { draftStore, writeQueue } }) {
-  const draftKey = `active-call:${campaignId}`;
+  const draftKey = getActiveCallDraftKey(campaignId);
   const closedAttemptIds = new Set(
     writeQueue.store.getState().writes.map(({ payload }) => payload.attemptId),
   );

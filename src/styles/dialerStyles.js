@@ -18,7 +18,8 @@ export const useDialerStyles = createThemedStyles(({ colors }) => ({
     columnGap: SPACING.md,
     paddingVertical: SPACING.lg,
   },
-  historyLines: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', gap: 2 },
+  historyLines: { flexGrow: 1, flexBasis: 104, gap: 2 },
+  historyLine: { textAlign: 'right' },
 
   footer: { gap: SPACING.sm },
   actionRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

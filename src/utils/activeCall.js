@@ -9,6 +9,8 @@ const UNANSWERED_REASONS = ['no_answer', 'busy', 'invalid_number'];
 
 export const getResultDraftKey = (id) => `result:${id}`;
 
+export const getActiveCallDraftKey = (campaignId) => `active-call:${campaignId}`;
+
 export function isLive(activeCall) {
   return LIVE_PHASES.includes(activeCall?.phase);
 }

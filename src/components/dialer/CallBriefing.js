@@ -35,7 +35,7 @@ function AskCard({ askCents, historyLines }) {
       </View>
       <View style={styles.historyLines}>
         {historyLines?.map((line, index) => (
-          <AppText key={index} variant="secondary" color="onPrimary">
+          <AppText key={index} variant="secondary" color="onPrimary" style={styles.historyLine}>
             {line}
           </AppText>
         ))}

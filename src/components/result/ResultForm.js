@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { hideToast } from '../../stores/feedbackStore';
 import { useResultStyles } from '../../styles/resultStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -19,6 +20,9 @@ export function ResultForm({ form, title, notice, caption, saveAction, secondary
   const amountRef = useRef(null);
   const callbackRef = useRef(null);
   const { values, errors, setValues } = form;
+
+  // The previous result's "Saved" must not appear on a form that is not saved yet.
+  useEffect(() => hideToast(), []);
 
   function scrollToField(fieldName) {
     const scrollTo = (y) => scrollRef.current?.scrollTo({ y });
