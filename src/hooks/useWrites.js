@@ -1,13 +1,26 @@
-import { useCallback } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { startTransition, use, useCallback, useEffect, useState } from 'react';
 import { useCampaign } from '../contexts/CampaignContext';
 import { useWorkspace } from '../contexts/WorkspaceContext';
 import { showToast } from '../stores/feedbackStore';
 import { STORAGE_ERROR_MESSAGE } from '../utils/errorMessages';
 
-/** Returns the user's pending and refused writes in every campaign, oldest first. */
+/**
+ * Returns the user's pending and refused writes in every campaign, oldest first. A page that is covered by
+ * another gets a change as a transition, so that its render does not delay the page that the user sees.
+ */
 export function useUnsentWrites() {
-  return useStore(useWorkspace().writeQueue.store, (state) => state.writes);
+  const { store } = useWorkspace().writeQueue;
+  const navigation = use(NavigationContext);
+  const [writes, setWrites] = useState(store.getState().writes);
+
+  useEffect(() => {
+    const readWrites = () => setWrites(store.getState().writes);
+    readWrites();
+    return store.subscribe(() => (navigation?.isFocused() ? readWrites() : startTransition(readWrites)));
+  }, [store, navigation]);
+
+  return writes;
 }
 
 /**
