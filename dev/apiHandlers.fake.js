@@ -46,13 +46,25 @@ export function createDefaultHandlers(records) {
     getUser: () => records.user,
     getHome: () => records.home,
 
-    listSessions: ({ query }) =>
-      createPage(
-        records.sessions.filter((session) => (session.status === 'done') === (query.period === 'past')),
-      ),
+    savePushToken: () => undefined,
+    deletePushToken: () => undefined,
+    getNotificationSettings: () => records.notificationSettings,
+    updateNotificationSettings: ({ body }) => Object.assign(records.notificationSettings, body),
+
+    listSessions({ query: { period = 'open', startFrom, startBefore } }) {
+      const getPeriod = ({ status }) => (['done', 'cancelled'].includes(status) ? 'past' : 'open');
+      const isSelected = (session) =>
+        period === 'all'
+          ? session.startAt >= startFrom && session.startAt < startBefore
+          : getPeriod(session) === period;
+      return createPage(records.sessions.filter(isSelected));
+    },
+    updateSession: ({ id, body: { callIds, ...fields } }) =>
+      Object.assign(findById(records.sessions, id), fields),
+    cancelSession: ({ id }) => Object.assign(findById(records.sessions, id), { status: 'cancelled' }),
     getSession: ({ id }) => findById(records.sessions, id),
     createSession({ body: { callIds = [], ...fields } }) {
-      const session = buildSession(fields);
+      const session = buildSession({ ...fields, status: fields.startAt ? 'scheduled' : 'active' });
       records.sessions.push(session);
       for (const callId of callIds) findById(records.calls, callId).sessionId = session.id;
       return session;

@@ -78,7 +78,7 @@ test('hands the imported calls to a new session', async ({ page }) => {
   await pressWhenReady(page, 'Import 8 rows');
   await getButton(page, 'New session').click();
 
-  await expect(page.getByRole('heading', { name: 'New session' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Schedule session' })).toBeVisible();
   await expect(getText(page, /8 calls/)).toBeVisible();
 });
 

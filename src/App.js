@@ -10,6 +10,7 @@ import { WorkspaceProvider } from './components/workspace/WorkspaceProvider';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { useConnectionMonitor } from './hooks/useConnectionMonitor';
+import { useSessionLinkListener } from './hooks/useSessionLinks';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { createQueryClient } from './stores/createWorkspace';
@@ -44,6 +45,7 @@ export function App({ adapters }) {
     loadCredentials(adapters.tokenStorage);
   }, [adapters]);
   useConnectionMonitor(adapters.connectivity);
+  useSessionLinkListener(adapters);
 
   return (
     <GestureHandlerRootView>

@@ -20,6 +20,6 @@ it.each([
 it('hides Import from a principal', async () => {
   await openSidebar('principal');
 
-  expect(screen.getByRole('button', { name: 'Sessions' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Schedule' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Import a CSV' })).toBeNull();
 });

@@ -1,8 +1,11 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { createFakeCallAudio } from '../callAudio.fake';
+import { createFakePushService } from '../push.fake';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 
 const CREDENTIALS_KEY = 'dev:credentials';
+const NOTIFICATIONS_KEY = 'dev:notifications';
 const MICROPHONE_KEY = 'dev:microphone';
 
 const tokenStorage = {
@@ -33,8 +36,24 @@ const filePicker = {
   },
 };
 
-/** Replacements for the adapters that need a phone. Set `dev:microphone` to `denied` in localStorage to deny it. */
+/**
+ * Replacements for the adapters that need a phone. In localStorage, set `dev:microphone` to `denied`, or
+ * `dev:notifications` to `denied` or `undetermined`, to start without that permission.
+ */
 export function createBrowserAdapters() {
+  const pushService = createFakePushService({
+    token: randomUUID(),
+    permission: localStorage.getItem(NOTIFICATIONS_KEY) ?? 'granted',
+  });
+
+  async function grantPermissions() {
+    localStorage.removeItem(MICROPHONE_KEY);
+    localStorage.removeItem(NOTIFICATIONS_KEY);
+    pushService.store.setState({ permission: 'granted' });
+    // Reports the return from the system settings to AppState.
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+
   return {
     tokenStorage,
     connectivity,
@@ -44,6 +63,7 @@ export function createBrowserAdapters() {
       isMicrophoneGranted: () => localStorage.getItem(MICROPHONE_KEY) !== 'denied',
     }),
     phoneDialer: { openDialer: async () => {} },
-    systemSettings: { openSettings: async () => localStorage.removeItem(MICROPHONE_KEY) },
+    pushService,
+    systemSettings: { openSettings: grantPermissions },
   };
 }

@@ -3,23 +3,26 @@ import { expect, test } from '@playwright/test';
 import { createDemoTeam, createSessionWithCalls, createTeam } from '../support/api';
 import { captureScreen, getButton, getText, openApp, openSidebarItem } from '../support/app';
 
-test('Sessions and a past summary', async ({ page }) => {
+test('Past sessions and a past summary', async ({ page }) => {
   await openApp(page, (await createDemoTeam()).principal);
-  await openSidebarItem(page, 'Sessions');
-  const pastSession = getButton(page, /, Done, /).first();
+  await openSidebarItem(page, 'Schedule');
+  await getButton(page, 'Past sessions').click();
+  await expect(page.getByRole('heading', { name: 'Past sessions' })).toBeVisible();
+  const pastSession = getButton(page, /^Launch week calls, Done, /);
   await expect(pastSession).toBeVisible();
-  await captureScreen(page, 'sessions');
+  await captureScreen(page, 'past-sessions');
 
   await pastSession.click();
   await expect(getText(page, 'pledged in this session')).toBeVisible();
   await captureScreen(page, 'session-summary-past');
 });
 
-test('Sessions without any', async ({ page }) => {
+test('Past sessions without any', async ({ page }) => {
   await openApp(page, (await createTeam()).staff);
-  await openSidebarItem(page, 'Sessions');
-  await expect(getText(page, 'No sessions yet')).toBeVisible();
-  await captureScreen(page, 'sessions-empty');
+  await openSidebarItem(page, 'Schedule');
+  await getButton(page, 'Past sessions').click();
+  await expect(getText(page, 'No past sessions yet')).toBeVisible();
+  await captureScreen(page, 'past-sessions-empty');
 });
 
 test('New session', async ({ page, context }) => {

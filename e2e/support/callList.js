@@ -19,7 +19,7 @@ export async function getListedNames(page) {
 /** Opens the call list of the session `title` from Home. */
 export async function openSession(page, title) {
   await getButton(page, 'Open menu').click();
-  await getButton(page, 'Sessions').last().click();
+  await getButton(page, 'Schedule').last().click();
   await getButton(page, new RegExp(`^${title},`))
     .last()
     .click();

@@ -2,6 +2,7 @@ import { connectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
+import { links } from './links';
 import { phoneDialer } from './phoneDialer';
 import { systemSettings } from './systemSettings';
 import { tokenStorage } from './tokenStorage';
@@ -10,8 +11,8 @@ import { tokenStorage } from './tokenStorage';
  * Returns the `adapters` of `App` for a phone.
  *
  * `callAudio` carries the audio of a call that the server places. If it is null, calls use `phoneDialer`.
- * Its interface is `requestMicrophone()` (resolves to a boolean), `connect(audio)`, `disconnect()`,
- * `setMuted(isMuted)` and `setSpeakerOn(isSpeakerOn)`.
+ * Each entry point passes its own, because this file also runs in a browser and in Expo Go, which lack native
+ * WebRTC. The interface is documented in dev/callAudio.fake.js.
  */
 export function createNativeAdapters({ apiUrl }) {
   if (!apiUrl)
@@ -23,6 +24,7 @@ export function createNativeAdapters({ apiUrl }) {
     DateTimePicker,
     filePicker,
     haptics,
+    links,
     phoneDialer,
     systemSettings,
     tokenStorage,

@@ -4,7 +4,7 @@ import { queryKeys } from './queryKeys';
 import { fetchCalls } from './services/callsApi';
 
 /** Returns a function that updates the query cache from the live events of a campaign. */
-export function createEventHandler({ queryClient, writeQueue, campaignId }) {
+export function createEventHandler({ queryClient, writeQueue, campaignId, showReminder }) {
   const changedContactIds = new Set();
   let isFetching = false;
 
@@ -47,6 +47,8 @@ export function createEventHandler({ queryClient, writeQueue, campaignId }) {
         return event.contactIds
           ? refreshContacts(event.contactIds)
           : refreshCampaign(queryClient, campaignId);
+      case 'reminder.due':
+        return showReminder(event.notification);
       case 'sessions.changed':
         return refreshSummaries(queryClient, campaignId);
       case 'attempt.changed':

@@ -12,7 +12,9 @@ import { ContactSearchPage } from '../pages/Contacts/ContactSearchPage';
 import { DialerPage } from '../pages/Dialer/DialerPage';
 import { ResultPage } from '../pages/Dialer/ResultPage';
 import { ImportPage } from '../pages/Import/ImportPage';
+import { EditSessionPage } from '../pages/Sessions/EditSessionPage';
 import { NewSessionPage } from '../pages/Sessions/NewSessionPage';
+import { PastSessionsPage } from '../pages/Sessions/PastSessionsPage';
 import { SessionSummaryPage } from '../pages/Sessions/SessionSummaryPage';
 import { NotificationSettingsPage } from '../pages/Settings/NotificationSettingsPage';
 import { CampaignDetailsPage } from '../pages/Settings/CampaignDetailsPage';
@@ -41,6 +43,8 @@ export function CampaignNavigator() {
         <StackScreen name="AttachCalls" component={AttachCallsPage} />
         <StackScreen name="ContactSearch" component={ContactSearchPage} />
         <StackScreen name="NewSession" component={NewSessionPage} />
+        <StackScreen name="EditSession" component={EditSessionPage} />
+        <StackScreen name="PastSessions" component={PastSessionsPage} />
         <StackScreen name="SessionSummary" component={SessionSummaryPage} />
         <StackScreen name="Dialer" component={DialerPage} options={{ gestureEnabled: false }} />
         <StackScreen name="Result" component={ResultPage} />

@@ -6,7 +6,7 @@ import { useTheme } from '../contexts/ThemeContext';
 import { useLinkedSession } from '../hooks/useSessionLinks';
 import { UnassignedCallsPage } from '../pages/Calls/UnassignedCallsPage';
 import { HomePage } from '../pages/Home/HomePage';
-import { SessionsPage } from '../pages/Sessions/SessionsPage';
+import { SchedulePage } from '../pages/Sessions/SchedulePage';
 import { SettingsPage } from '../pages/Settings/SettingsPage';
 import { TeamPage } from '../pages/Team/TeamPage';
 
@@ -28,7 +28,7 @@ export function SidebarNavigator() {
   return (
     <Drawer.Navigator screenOptions={screenOptions} drawerContent={(props) => <Sidebar {...props} />}>
       <Drawer.Screen name="Home" component={HomePage} />
-      <Drawer.Screen name="Sessions" component={SessionsPage} />
+      <Drawer.Screen name="Schedule" component={SchedulePage} />
       <Drawer.Screen name="UnassignedCalls" component={UnassignedCallsPage} />
       {role === 'owner' && <Drawer.Screen name="Team" component={TeamPage} />}
       <Drawer.Screen name="Settings" component={SettingsPage} />

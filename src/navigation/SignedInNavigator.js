@@ -19,7 +19,7 @@ export function SignedInNavigator() {
   useCampaignCacheCleanup(campaigns);
   usePushRegistration();
   useForegroundPushes();
-  useLinkedCampaign();
+  useLinkedCampaign(!campaign);
 
   if (!campaigns) {
     return (

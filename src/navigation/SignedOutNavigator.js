@@ -1,3 +1,4 @@
+import { usePushUnregistration } from '../hooks/usePushRegistration';
 import { ForgotPasswordPage } from '../pages/Account/ForgotPasswordPage';
 import { ResetPasswordPage } from '../pages/Account/ResetPasswordPage';
 import { SignInPage } from '../pages/Account/SignInPage';
@@ -6,6 +7,7 @@ import { VerifyEmailPage } from '../pages/Account/VerifyEmailPage';
 import { StackContainer, StackScreen } from './StackContainer';
 
 export function SignedOutNavigator() {
+  usePushUnregistration();
   return (
     <StackContainer>
       <StackScreen name="SignIn" component={SignInPage} />

@@ -1,6 +1,7 @@
 import { isCallable } from './calls';
+import { formatDayAndTime } from './dates';
 import { formatMoney } from './money';
-import { pluralize } from './numbers';
+import { formatCount, pluralize } from './numbers';
 
 export function isSessionOpen(session) {
   return session.status === 'scheduled' || session.status === 'active';
@@ -30,4 +31,25 @@ export function countSessionCalls(calls) {
 /** Returns true if `call` is still to be made. */
 export function isOpenCall(call) {
   return ['pending', 'in_progress', 'skipped'].includes(call.status);
+}
+
+/** Returns one or two texts: the progress of a session that has begun, otherwise the size of its list. */
+export function describeSessionTotals({ status, callCount, calledCount, pendingAskCents, pledgedCents }) {
+  if (calledCount > 0 || status === 'done') {
+    return [
+      `${formatCount(calledCount)} of ${formatCount(callCount)} called`,
+      `${formatMoney(pledgedCents)} pledged`,
+    ];
+  }
+  if (callCount === 0) return ['No calls yet'];
+  return [
+    pluralize(callCount, 'call'),
+    pendingAskCents > 0 && `${formatMoney(pendingAskCents)} in asks`,
+  ].filter(Boolean);
+}
+
+/** Returns the start of a scheduled session, "Cancelled", or undefined for a session that has begun. */
+export function describeSessionTime({ status, startAt }, timeZone) {
+  if (status === 'cancelled') return 'Cancelled';
+  return status === 'scheduled' ? formatDayAndTime(startAt, timeZone) : undefined;
 }

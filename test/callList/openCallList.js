@@ -30,7 +30,7 @@ export async function openCallList(callDescriptions, { role, arrangeApi } = {}) 
   const api = createApi({ role, sessions, calls: [...calls] });
   arrangeApi?.(api);
   const app = await renderApp(api);
-  await openSidebarItem(app.user, 'Sessions');
+  await openSidebarItem(app.user, 'Schedule');
   await advanceTime(10);
   await app.user.press(screen.getAllByRole('button', { name: /^End-of-quarter push,/ }).at(-1));
   await advanceTime(10);

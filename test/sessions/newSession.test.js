@@ -18,6 +18,7 @@ it('creates a session with the chosen start and length', async () => {
   const { api, user } = await openNewSession();
   const startAt = new Date('2031-06-12T15:30:00Z');
 
+  fireEvent(screen.getByLabelText('Start date'), 'change', startAt);
   fireEvent(screen.getByLabelText('Start time'), 'change', startAt);
   await user.press(screen.getByRole('radio', { name: '2 hr' }));
   await user.press(getButton('Create session'));

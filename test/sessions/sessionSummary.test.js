@@ -71,9 +71,9 @@ it('finishes a session offline and removes it from Home', async () => {
   expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
 });
 
-it('opens a past session from Sessions, without Finish', async () => {
+it('opens a past session from Schedule, without Finish', async () => {
   const { user } = await renderApp(createSummaryApi({ status: 'done' }));
-  await openSidebarItem(user, 'Sessions');
+  await openSidebarItem(user, 'Schedule');
 
   await user.press(await screen.findByRole('button', { name: /^End-of-quarter push, Done/ }));
 
@@ -89,8 +89,9 @@ it('loads earlier sessions on request', async () => {
     return { items: [session], nextCursor: cursor ? null : 'second-page' };
   });
   const { user } = await renderApp(api);
-  await openSidebarItem(user, 'Sessions');
+  await openSidebarItem(user, 'Schedule');
 
+  await user.press(getButton('Past sessions'));
   await user.press(await screen.findByRole('button', { name: 'Show earlier sessions' }));
 
   expect(await screen.findByText('Kickoff')).toBeOnTheScreen();

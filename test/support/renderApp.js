@@ -3,6 +3,8 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createFakeApi } from '../../dev/api.fake';
 import { createFakeCallAudio } from '../../dev/callAudio.fake';
 import { FakeDateTimePicker } from '../../dev/dateTimePicker.fake';
+import { createFakeLinks } from '../../dev/links.fake';
+import { createFakePushService } from '../../dev/push.fake';
 import { createRecords } from '../../dev/records.fake';
 import { App } from '../../src/App';
 import { useCredentialsStore } from '../../src/stores/credentialsStore';
@@ -39,6 +41,8 @@ function createFakeDevice(storedCredentials) {
       callAudio: createFakeCallAudio(),
       filePicker: { pickFile: jest.fn() },
       haptics: { playSuccess: jest.fn(), playImpact: jest.fn() },
+      links: createFakeLinks(),
+      pushService: createFakePushService(),
       phoneDialer: { openDialer: jest.fn(async () => {}) },
       systemSettings: { openSettings: jest.fn() },
       connectivity: {

@@ -16,6 +16,19 @@ export const fetchSession = (sessionId) => sendRequest('get', `/sessions/${sessi
 export const createSession = (campaignId, data) =>
   sendRequest('post', `/campaigns/${campaignId}/sessions`, { data });
 
+/** @returns {Promise<Schemas['Session'][]>} The sessions of every status in `{ startFrom, startBefore }`. */
+export const fetchSessionsInRange = (campaignId, range) =>
+  fetchAllPages(`/campaigns/${campaignId}/sessions`, { params: { period: 'all', ...range } });
+
+/** @param {Schemas['SessionPatch']} data */
+export const updateSession = (sessionId, data) => sendRequest('patch', `/sessions/${sessionId}`, { data });
+
+/** @param {Schemas['SessionDuplicate']} data */
+export const duplicateSession = (sessionId, data) =>
+  sendRequest('post', `/sessions/${sessionId}/duplicate`, { data });
+
+export const cancelSession = (sessionId) => sendRequest('post', `/sessions/${sessionId}/cancel`);
+
 export const startSession = (sessionId) => sendRequest('post', `/sessions/${sessionId}/start`);
 
 export const finishSession = (sessionId) => sendRequest('post', `/sessions/${sessionId}/finish`);

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCampaign } from '../../contexts/CampaignContext';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import { useSession } from '../../hooks/useSessions';
 import { ActionSheet } from '../common/ActionSheet';
 import { IconButton } from '../common/IconButton';
 
@@ -9,6 +11,7 @@ export function SessionMenu({ sessionId, title, hasCalls, onSelectCalls }) {
   const navigation = useNavigation();
   const isPrincipal = useCampaign().role === 'principal';
   const [isOpen, setIsOpen] = useState(false);
+  const sessionActions = useSessionActions(useSession(sessionId).data);
   const linkTo = (routeName) => () => navigation.navigate(routeName, { sessionId });
 
   const actions = [
@@ -25,6 +28,7 @@ export function SessionMenu({ sessionId, title, hasCalls, onSelectCalls }) {
     },
     !isPrincipal && { label: 'Import a CSV', icon: 'cloud-upload-outline', onPress: linkTo('Import') },
     { label: 'Session summary', icon: 'stats-chart-outline', onPress: linkTo('SessionSummary') },
+    ...sessionActions,
   ];
 
   return (

@@ -7,8 +7,18 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 
-/** Edits the Date `value` in `timeZone`. With `hasTime`, the pickers are labelled "<label> date" and "<label> time". */
-export function DateTimeField({ label, icon = 'calendar-outline', hasTime, error, ...pickerProps }) {
+/**
+ * Edits the Date `value` in `timeZone`. With `hasTime`, the pickers are labelled "<label> date" and "<label> time".
+ * `timePickerProps` override the props of the time picker.
+ */
+export function DateTimeField({
+  label,
+  icon = 'calendar-outline',
+  hasTime,
+  timePickerProps,
+  error,
+  ...pickerProps
+}) {
   const { DateTimePicker } = useAdapters();
   const styles = useControlStyles();
   const layoutStyles = useLayoutStyles();
@@ -22,7 +32,9 @@ export function DateTimeField({ label, icon = 'calendar-outline', hasTime, error
         </View>
         <View style={layoutStyles.wrappingRow}>
           <DateTimePicker {...pickerProps} mode="date" label={hasTime ? `${label} date` : label} />
-          {hasTime && <DateTimePicker {...pickerProps} mode="time" label={`${label} time`} />}
+          {hasTime && (
+            <DateTimePicker {...pickerProps} {...timePickerProps} mode="time" label={`${label} time`} />
+          )}
         </View>
       </View>
       {zoneName && (

@@ -3,6 +3,7 @@ import { formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/numbers';
 import { MetricCard, MetricRow } from '../common/MetricCard';
 import { SectionHeading } from '../common/SectionHeading';
+import { ReminderPromptNotice } from '../reminders/PermissionNotices';
 import { NextSessionCard } from './NextSessionCard';
 import { NoSessionCard } from './NoSessionCard';
 import { UnsentResultsNotice } from './UnsentResultsNotice';
@@ -18,6 +19,7 @@ export function PrincipalOverview({ figures, dayName, nextSession }) {
       ) : (
         <NoSessionCard calls={calls} callbackCount={callbackCount} isLoading={isLoading} />
       )}
+      {session?.status === 'scheduled' && <ReminderPromptNotice />}
       <SectionHeading title={dayName} />
       <MetricRow>
         <MetricCard icon="list" value={formatCount(figures.queueCount)} label="In queue" />

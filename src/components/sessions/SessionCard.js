@@ -6,27 +6,11 @@ import { useLayoutStyles } from '../../styles/layoutStyles';
 import { useSessionStyles } from '../../styles/sessionStyles';
 import { formatDayAndTime, formatMinutes } from '../../utils/dates';
 import { SESSION_STATUS_DISPLAY } from '../../utils/labels';
-import { formatMoney } from '../../utils/money';
-import { formatCount, pluralize } from '../../utils/numbers';
-import { isSessionOpen } from '../../utils/sessions';
+import { describeSessionTotals, isSessionOpen } from '../../utils/sessions';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { ProgressBar } from '../common/ProgressBar';
 import { Touchable } from '../common/Touchable';
-
-function describeTotals({ status, callCount, calledCount, pendingAskCents, pledgedCents }) {
-  if (calledCount > 0 || status === 'done') {
-    return [
-      `${formatCount(calledCount)} of ${formatCount(callCount)} called`,
-      `${formatMoney(pledgedCents)} pledged`,
-    ];
-  }
-  if (callCount === 0) return ['No calls yet'];
-  return [
-    pluralize(callCount, 'call'),
-    pendingAskCents > 0 && `${formatMoney(pendingAskCents)} in asks`,
-  ].filter(Boolean);
-}
 
 /** Opens the call list of an open `session`, or the summary of a past one. */
 export function SessionCard({ session }) {
@@ -36,7 +20,7 @@ export function SessionCard({ session }) {
   const styles = useSessionStyles();
   const layoutStyles = useLayoutStyles();
   const status = SESSION_STATUS_DISPLAY[session.status];
-  const totals = describeTotals(session);
+  const totals = describeSessionTotals(session);
   const schedule = [
     formatDayAndTime(session.startAt, timeZone),
     formatMinutes(session.durationMin),

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 
 /** The server picks the calls to carry, so it must first have every result and skip of the session. */
 function getCarryBlockReason(isOnline, hasUnsentWrites) {
-  if (!isOnline) return 'No connection. You can carry these forward later, from Sessions.';
+  if (!isOnline) return 'No connection. You can carry these forward later, from Schedule.';
   return hasUnsentWrites ? 'Your latest changes have to be sent first.' : null;
 }
 

@@ -68,7 +68,7 @@ export function Sidebar({ navigation, state }) {
     >
       <CampaignButton campaign={campaign} onPress={() => openPage('CampaignPicker')} />
       <SidebarItem icon="grid" label="Home" {...linkTo('Home')} />
-      <SidebarItem icon="calendar" label="Sessions" {...linkTo('Sessions')} />
+      <SidebarItem icon="calendar" label="Schedule" {...linkTo('Schedule')} />
       <SidebarItem
         icon="file-tray"
         label={isPrincipal ? 'Callbacks and extras' : 'Unassigned calls'}

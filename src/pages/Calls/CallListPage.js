@@ -12,13 +12,15 @@ import { useCallOrder } from '../../hooks/useCallOrder';
 import { useSessionCalls } from '../../hooks/useCalls';
 import { useCallSelection } from '../../hooks/useCallSelection';
 import { useSession } from '../../hooks/useSessions';
+import { describeSessionTime } from '../../utils/sessions';
 
 const NO_CALLS = [];
 
 /** The calls of a session. Route parameters: `{ sessionId }`. */
 export function CallListPage({ navigation, route }) {
   const { sessionId } = route.params;
-  const isPrincipal = useCampaign().role === 'principal';
+  const { role, timeZone } = useCampaign();
+  const isPrincipal = role === 'principal';
   const { data: session } = useSession(sessionId);
   const callsQuery = useSessionCalls(sessionId);
   const { orderedCalls: calls, moveCallTo } = useCallOrder(callsQuery.data ?? NO_CALLS);
@@ -35,6 +37,7 @@ export function CallListPage({ navigation, route }) {
       }
     : {
         title,
+        subtitle: session && describeSessionTime(session, timeZone),
         actions: (
           <SessionMenu
             sessionId={sessionId}
