@@ -54,6 +54,20 @@ test("a removed principal's open app leaves the campaign and drops its donors", 
   await expect.poll(() => readStoredText(page)).not.toContain('Okafor');
 });
 
+test('a principal who is removed during a call keeps nothing of the donor', async ({ page }) => {
+  const { campaignId, owner, principal, staff } = await createTeam();
+  await createSessionWithCalls(staff, ['Miriam Okafor']);
+  await openApp(page, principal);
+  await getButton(page, /call time/).click();
+  await getButton(page, /^Call( Miriam.*)?$/).click();
+  await expect(getButton(page, /^End/)).toBeVisible();
+
+  await owner.request('DELETE', `/campaigns/${campaignId}/members/${principal.id}`);
+
+  await expect(getText(page, 'You no longer have access')).toBeVisible();
+  await expect.poll(() => readStoredText(page)).not.toContain('Okafor');
+});
+
 test("staff who become a principal lose other people's sessions in their open app", async ({ page }) => {
   const { campaignId, owner, staff } = await createTeam();
   await createSessionWithCalls(staff, ['Miriam Okafor']);

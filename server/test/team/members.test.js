@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { deliverEmails } from '../support/accounts.js';
 import {
   createCall,
   createCallList,
@@ -132,6 +133,18 @@ describe.each([
     expect((await listCalls(owner, session)).map((listedCall) => listedCall.callbackAt)).toContain(
       callbackAt,
     );
+  });
+
+  it('emails the owner the calendar entry of their scheduled session', async () => {
+    const { owner, principal } = await createTeam(server);
+    const startAt = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
+    await createSession(principal, { title: 'Labor leaders', startAt });
+
+    await endPrincipalRole(owner, principal);
+
+    expect(await deliverEmails(server, owner.email)).toMatchObject([
+      { subject: expect.stringContaining('Labor leaders') },
+    ]);
   });
 
   it('keeps their results', async () => {

@@ -5,6 +5,9 @@ import { getInitials } from '../../utils/names';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 
+/** A longer name is set smaller, so that its words are not broken on a narrow phone. */
+const MAX_LARGE_NAME_LENGTH = 20;
+
 export function PersonCard({ person: { displayName, email }, caption }) {
   const styles = useSettingsStyles();
   const layoutStyles = useLayoutStyles();
@@ -21,10 +24,14 @@ export function PersonCard({ person: { displayName, email }, caption }) {
             {caption}
           </AppText>
         )}
-        <AppText variant="metric" color="onPrimary" numberOfLines={3}>
+        <AppText
+          variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'metric'}
+          color="onPrimary"
+          numberOfLines={3}
+        >
           {displayName}
         </AppText>
-        <AppText variant="secondary" color="onPrimary" numberOfLines={2}>
+        <AppText variant="secondary" color="onPrimary" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </AppText>
       </View>

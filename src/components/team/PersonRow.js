@@ -14,7 +14,7 @@ export function PersonRow({ leading, title, badge, subtitle, trailingIcon, isDis
       {leading}
       <View style={styles.personDetails}>
         <View style={styles.personTitle}>
-          <AppText variant="strong" numberOfLines={2} style={layoutStyles.shrink}>
+          <AppText variant="strong" numberOfLines={3} style={layoutStyles.shrink}>
             {title}
           </AppText>
           {badge}

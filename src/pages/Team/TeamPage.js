@@ -11,6 +11,8 @@ import { MemberRow } from '../../components/team/MemberRow';
 import { TeamSummaryCard } from '../../components/team/TeamSummaryCard';
 import { useTeam } from '../../hooks/useTeam';
 
+const isOwnerAlone = ({ members, invitations }) => members.length === 1 && invitations.length === 0;
+
 export function TeamPage({ navigation }) {
   const teamQuery = useTeam();
   const { refetch } = teamQuery;
@@ -37,7 +39,15 @@ export function TeamPage({ navigation }) {
       <QueryView query={teamQuery}>
         {(team) => (
           <>
-            <TeamSummaryCard team={team} />
+            {isOwnerAlone(team) ? (
+              <Notice
+                icon="people"
+                title="It's just you so far"
+                message="Invite the candidate as a principal, and anyone who prepares their calls as staff."
+              />
+            ) : (
+              <TeamSummaryCard team={team} />
+            )}
             <SectionHeading title="Members" />
             <ListGroup>
               {team.members.map((member) => (
@@ -53,13 +63,6 @@ export function TeamPage({ navigation }) {
                   ))}
                 </ListGroup>
               </>
-            )}
-            {team.members.length === 1 && team.invitations.length === 0 && (
-              <Notice
-                icon="people"
-                title="It's just you so far"
-                message="Invite the candidate as a principal, and anyone who prepares their calls as staff."
-              />
             )}
           </>
         )}

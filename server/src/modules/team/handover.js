@@ -1,5 +1,6 @@
 import { queryRows } from '../../db/database.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { queueCalendarEntry } from '../reminders/scheduling.js';
 
 /** A call that someone still has to make. */
 export const IS_CALL_OPEN = `deleted_at is null and status in ('pending', 'in_progress', 'skipped')`;
@@ -11,7 +12,7 @@ const HAND_OVER_SESSIONS = `
   update sessions session set principal_id = $3
   where campaign_id = $1 and principal_id = $2
     and (status in ('scheduled', 'active') or exists(select from calls where session_id = session.id and ${IS_CALL_OPEN}))
-  returning id`;
+  returning id, status, principal_id as "principalId"`;
 
 const HAND_OVER_CALLS = `
   with moved as (
@@ -31,6 +32,11 @@ export async function handOverCallLists(transaction, { adapters }, { campaignId,
   const ids = [campaignId, userId, ownerId];
   const sessions = await queryRows(transaction, HAND_OVER_SESSIONS, ids);
   const callbacks = await queryRows(transaction, HAND_OVER_CALLS, [...ids, sessions.map(({ id }) => id)]);
+
+  // A reminder needs no change: it goes to whoever is the principal when it is due.
+  for (const session of sessions) {
+    if (session.status === 'scheduled') await queueCalendarEntry(transaction, session, userId);
+  }
 
   // Replaces the jobs of `syncCallback`, whose payload names the former principal.
   for (const { attemptId, callbackAt } of callbacks) {
