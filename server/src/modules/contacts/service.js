@@ -25,14 +25,15 @@ const LIST_QUERY = `
   where campaign_id = $2 and ${IS_CONTACT_VISIBLE} and (last_name, first_name, id) > ($3, $4, $5)
   order by last_name, first_name, id limit $6`;
 
-// `offset 0` sorts the matches first, so that visibility is checked only until the page is full.
+// The matches are sorted first, so that a principal's visibility is checked only until the page is full.
+// For staff, who see every match, the inner limit makes that a top-N sort.
 const SEARCH_QUERY = `
   select ${CONTACT_COLUMNS} from contacts contact
   where id = any(array(
     select id from (
       select id, last_name, first_name from contacts
       where ${matchSearchQuery('$7')} and (last_name, first_name, id) > ($3, $4, $5)
-      order by last_name, first_name, id offset 0
+      order by last_name, first_name, id limit case when $1::uuid is null then $6::bigint end
     ) contact
     where ${IS_CONTACT_VISIBLE}
     order by last_name, first_name, id limit $6))
