@@ -18,7 +18,7 @@ function getClientAddress(honoContext, { trustedProxyCount }) {
 
 /**
  * Creates the HTTP application. Returns it with the `context` that services and tasks receive.
- * `adapters` is `{ clock, mailer, telephony }`; `telephony` is null if the server places no calls.
+ * `adapters` is `{ clock, mailer, pushSender, telephony }`. The last two are null if they are not configured.
  */
 export function createApp({ config, database, adapters, logger }) {
   const context = { config, database, adapters, logger, liveEvents: createLiveEvents({ database, logger }) };

@@ -11,12 +11,14 @@ export function OverlapNotice({ session }) {
   const { data: sessions = [] } = useOpenSessions();
   const other = findOverlappingSession(session, sessions);
   if (!other) return null;
+  // No-break spaces keep the range on one line.
+  const timeText = formatTimeRange(other, timeZone).replaceAll(' ', '\u00a0');
   const subject = other.principalId === user.id ? 'You already have' : `${other.principalName} already has`;
   return (
     <Notice
       tone="warning"
       title={`Overlaps ${other.title}`}
-      message={`${subject} call time ${formatTimeRange(other, timeZone)}. You can still save this.`}
+      message={`${subject} a session then (${timeText}). You can still save this.`}
     />
   );
 }
