@@ -28,13 +28,13 @@ const waitUnreferenced = (delayMs) => setTimeout(delayMs, undefined, { ref: fals
  *   needs to join that call and nothing else, or null if the call has ended. A listener is muted.
  * - `removeListener(attemptId, userId)`: hangs up the listener and revokes the credentials
  * - `sendDigits(attemptId, digits)`: sends `0-9`, `*` and `#` to a contact who has answered
- * - `setCallerMuted(attemptId, isMuted)`: mutes at the media server, for this call only
+ * - `setCallerMuted(attemptId, isMuted)`: mutes a caller who has joined, at the media server, for this call
  * - `hangUp(attemptId)`: ends the call but not the caller's line. `ended` may still follow.
  * - `closeLine(userId)`: hangs up the line; a call on it ends as `dropped`
  * - `isLineOpen(userId)`: true from the key press until the line is hung up
  * - `placeCodeCall({ e164, code })`: speaks `code` to the number
  * - `listLiveAttemptIds()`
- * - `start()`, `stop()`: begin and end the delivery of events. The entry point calls them after `createApp`.
+ * - `start()`, `stop()`: begin and end the delivery of events. `startServer` calls them.
  *   Calls outlive `stop()`.
  * - `onEvent(listener)`: one process receives the events, in order for each call:
  *   - `{ attemptId, type: 'ringing' | 'answered' | 'machineDetected' }`; `answered` may repeat after `resync`

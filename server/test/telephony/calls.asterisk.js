@@ -24,8 +24,9 @@ describe('a call', () => {
   });
 
   it('plays ringback until the contact answers', async () => {
+    const phone = await media.openPhone();
     const { attempt, audio } = await server.dial();
-    const phone = await media.connectPhone(audio, 'caller');
+    await phone.connect(audio, 'caller');
     const contact = await media.trunk.waitForCall(attempt.e164);
 
     contact.ring();

@@ -5,7 +5,8 @@ const NOTIFICATION_OPTIONS = {
   taskName: 'call',
   taskTitle: 'Call in progress',
   taskDesc: 'Tap to return to Pledgeline',
-  taskIcon: { name: 'ic_launcher_monochrome', type: 'mipmap' },
+  // The expo-notifications plugin in app.config.js generates this resource.
+  taskIcon: { name: 'notification_icon', type: 'drawable' },
 };
 /** Android drops the request if the app has just left the foreground, and the library does not report that. */
 const START_TIMEOUT_MS = 5000;

@@ -54,8 +54,10 @@ export function setUpProductionServer(media) {
 
     /** Like `dial`, and adds the principal's `phone` and the answered trunk call `contact`. */
     async connectCall(options) {
+      // The phone opens first, since the caller has only 10 s to join.
+      const phone = await media.openPhone();
       const call = await server.dial(options);
-      const phone = await media.connectPhone(call.audio, 'caller');
+      await phone.connect(call.audio, 'caller');
       const contact = await media.trunk.waitForCall(call.attempt.e164);
       await contact.answer();
       await call.expectAttempt({ state: 'connected' });
