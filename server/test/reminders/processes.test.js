@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -15,7 +16,7 @@ const JOB_TIMEOUT_MS = 30_000;
 const TEST_OPTIONS = { timeout: 90_000 };
 
 /** Starts a server process on the test database. Returns a function that stops it. */
-async function startProcess() {
+async function startProcess(gatewayUrl = gateway.url) {
   const smtpServer = await startSmtpServer({ logger: server.context.logger });
   const child = spawn(process.execPath, [MAIN_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -23,13 +24,13 @@ async function startProcess() {
       DATABASE_URL: server.databaseUrl,
       SMTP_URL: smtpServer.url,
       MAIL_FROM: 'no-reply@example.com',
-      PUSH_GATEWAY_URL: gateway.url,
+      PUSH_GATEWAY_URL: gatewayUrl,
       PORT: '0',
     },
   });
   const exitPromise = once(child, 'exit');
-  async function stopProcess() {
-    child.kill();
+  async function stopProcess(signal) {
+    child.kill(signal);
     await exitPromise;
   }
   onTestFinished(() => stopProcess().then(smtpServer.stop));
@@ -69,4 +70,21 @@ it('sends each reminder once with two server processes', TEST_OPTIONS, async () 
   await waitForDueJobs();
 
   expect(arrangements.map(({ token }) => getPushes(gateway, token).length)).toEqual(Array(12).fill(1));
+});
+
+it('sends a reminder after a process was killed while sending it', TEST_OPTIONS, async () => {
+  const { token } = await arrangeReminder(server);
+  await server.clock.advance(2 * 60_000);
+  const unresponsiveGateway = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => unresponsiveGateway.close());
+  await once(unresponsiveGateway, 'listening');
+  const requestPromise = once(unresponsiveGateway, 'request');
+  const stopProcess = await startProcess(`http://127.0.0.1:${unresponsiveGateway.address().port}`);
+  await requestPromise;
+  await stopProcess('SIGKILL');
+
+  await server.clock.advance(2 * 60_000);
+  await startProcess();
+
+  await expect.poll(() => getPushes(gateway, token), { timeout: JOB_TIMEOUT_MS }).toHaveLength(1);
 });

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { users } from '../../db/schema/accounts.js';
 import { reminders } from '../../db/schema/notifications.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { pushToUser } from '../notifications/pushTokens.js';
 import { getNotificationSettings } from '../notifications/settings.js';
 import {
@@ -9,6 +11,8 @@ import {
   createReminderNotification,
 } from './messages.js';
 import { findActiveMember, findSessionWithCampaign, findUnsentReminder } from './queries.js';
+
+const RECOVERY_DELAY_MS = 2 * 60_000;
 
 // Both tasks decide from the current rows, because any of them can change after the job was enqueued.
 
@@ -30,6 +34,14 @@ export async function sendReminder(context, { reminderId }) {
   const settings = await getNotificationSettings(database, principal.id);
   if (!settings.isReminderEnabled) return;
 
+  // If this process is killed, its job stays locked for hours. The second job does nothing once `sentAt` is set.
+  const recoveryOptions = {
+    delayMs: RECOVERY_DELAY_MS,
+    jobKey: `reminder-recovery:${reminderId}`,
+    maxAttempts: 1,
+  };
+  await enqueueJob(database, 'sendReminder', { reminderId }, recoveryOptions);
+
   const notification = createReminderNotification(reminderId, session, now);
   liveEvents.publish({ type: 'reminder.due', recipientId: principal.id, notification });
   const timeToLiveSec = Math.ceil((session.startAt - now) / 1000);
@@ -44,7 +56,8 @@ export async function sendReminder(context, { reminderId }) {
 export async function sendCalendarEntry({ config, database, adapters }, { sessionId, userId }) {
   const session = await findSessionWithCampaign(database, sessionId);
   if (!session) return;
-  const recipient = await findActiveMember(database, session.campaignId, userId);
+  // A removed member still gets the cancellation, or the entry's alarms would stay in their calendar.
+  const [recipient] = await database.select().from(users).where(eq(users.id, userId));
   if (!recipient) return;
   const { isCalendarEmailEnabled } = await getNotificationSettings(database, userId);
   if (!isCalendarEmailEnabled) return;
