@@ -3,21 +3,24 @@ import { ApiError, createFieldError, createNotFoundError } from '../http/errors.
 import { IdSchema } from '../http/schemas.js';
 import { hashText } from '../utils/tokens.js';
 
+/** The principal `u` has or had the row `call`, or dialed it in an earlier role, and can have a result to upload. */
+const IS_CURRENT_OR_FORMER_CALL = `(call.principal_id = u.id or u.id = any(call.former_principal_ids)
+  or exists(select from attempts where call_id = call.id and caller_id = u.id))`;
+
 /** For each resource type: the campaign of the record $2, and whether it belongs to the principal `u`. */
 const RESOURCE_QUERIES = {
   campaign: `select id as campaign_id, true as is_own from campaigns where id = $2`,
   session: `select campaign_id, principal_id = u.id as is_own from sessions where id = $2`,
   call: `select campaign_id, principal_id = u.id as is_own from calls where id = $2`,
   currentOrFormerCall: `
-    select campaign_id, principal_id = u.id or u.id = any(former_principal_ids) as is_own
-    from calls where id = $2`,
+    select campaign_id, ${IS_CURRENT_OR_FORMER_CALL} as is_own from calls call where id = $2`,
   attempt: `select campaign_id, u.id in (principal_id, caller_id) as is_own from attempts where id = $2`,
   contact: `
     select campaign_id, exists(select from calls where contact_id = $2 and principal_id = u.id) as is_own
     from contacts where id = $2`,
   currentOrFormerContact: `
     select campaign_id, exists(
-      select from calls where contact_id = $2 and (principal_id = u.id or u.id = any(former_principal_ids))
+      select from calls call where contact_id = $2 and ${IS_CURRENT_OR_FORMER_CALL}
     ) as is_own
     from contacts where id = $2`,
 };

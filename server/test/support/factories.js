@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { authTokens, users } from '../../src/db/schema/accounts.js';
 import { campaigns, memberships } from '../../src/db/schema/campaigns.js';
+import { hashPassword } from '../../src/modules/auth/passwords.js';
 import { generateToken, hashText } from '../../src/utils/tokens.js';
 import { createHttpClient } from './httpClient.js';
+
+const UNKNOWN_PASSWORD_HASH = await hashPassword(generateToken());
 
 let phoneCount = 0;
 
@@ -22,7 +25,7 @@ export function requireSuccess({ status, body }) {
 export async function createUser(server, { displayName = 'Sam Rivera' } = {}) {
   const [user] = await server.database
     .insert(users)
-    .values({ email: `${randomUUID()}@example.com`, displayName, passwordHash: 'unset' })
+    .values({ email: `${randomUUID()}@example.com`, displayName, passwordHash: UNKNOWN_PASSWORD_HASH })
     .returning();
   const token = generateToken();
   await server.database.insert(authTokens).values({ tokenHash: hashText(token), userId: user.id });

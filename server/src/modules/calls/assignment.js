@@ -3,6 +3,10 @@ import { ApiError } from '../../http/errors.js';
 import { publishListChange } from '../live/events.js';
 import { requireSession } from '../sessions/queries.js';
 
+/** Belongs in each `update calls` that sets `principal_id`, so that a result saved offline is still accepted. */
+export const RECORD_FORMER_PRINCIPAL =
+  'former_principal_ids = array_remove(array_remove(former_principal_ids, principal_id) || principal_id, null)';
+
 /**
  * Appends `callIds`, in that order, to `session`, or removes them from their session if it is null.
  * Outside a session, a call keeps its principal only if it is a callback or that principal moved it.
@@ -30,7 +34,7 @@ export async function assignCalls(transaction, { campaign, principalScopeId }, c
          when $3::uuid is not null then $4
          when callback_at is not null then principal_id
          else $1 end,
-       former_principal_ids = array_remove(array_remove(former_principal_ids, principal_id) || principal_id, null)
+       ${RECORD_FORMER_PRINCIPAL}
      from selected where calls.id = selected.id
      returning former_principal_ids || principal_id as "principalIds"`,
     [principalScopeId, uniqueCallIds, session?.id, session?.principalId],

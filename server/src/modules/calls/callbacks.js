@@ -1,8 +1,19 @@
 import { queryRow, queryRows, runTransaction } from '../../db/database.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { getCurrentPrincipalId } from '../campaigns/queries.js';
 import { publishListChange } from '../live/events.js';
 import { lockCallOrder, positionCall } from './ordering.js';
 import { IS_CALLABLE } from './queries.js';
+
+/** Replaces the job that adds the callback of `attemptId` to the active session of `principalId`. */
+export function scheduleCallback(transaction, { campaignId, principalId, attemptId, callbackAt }, now) {
+  return enqueueJob(
+    transaction,
+    'queueDueCallbacks',
+    { campaignId, principalId, dueAt: callbackAt },
+    { delayMs: callbackAt - now, jobKey: `callback:${attemptId}` },
+  );
+}
 
 /** Creates, reschedules or deletes the callback of `attempt`. A callback that was already called is kept. */
 export async function syncCallback(transaction, attempt, now) {
@@ -14,23 +25,23 @@ export async function syncCallback(transaction, attempt, now) {
     );
     return;
   }
-  await queryRows(
+  // The result can arrive after its principal was removed or became staff.
+  const principalId =
+    attempt.principalId &&
+    (await getCurrentPrincipalId(transaction, attempt.campaignId, attempt.principalId));
+  const callback = await queryRow(
     transaction,
     `insert into calls
        (campaign_id, contact_id, ask_cents, priority, prep_notes, source, principal_id, callback_at, callback_attempt_id)
      select campaign_id, contact_id, ask_cents, priority, prep_notes, source, $2, $3, $4 from calls where id = $1
      on conflict (callback_attempt_id) where callback_attempt_id is not null do update
        set callback_at = excluded.callback_at, session_id = null, deleted_at = null, updated_at = now()
-       where calls.attempt_count = 0`,
-    [attempt.callId, attempt.principalId, attempt.callbackAt, attempt.id],
+       where calls.attempt_count = 0
+     returning campaign_id as "campaignId", principal_id as "principalId",
+       callback_attempt_id as "attemptId", callback_at as "callbackAt"`,
+    [attempt.callId, principalId, attempt.callbackAt, attempt.id],
   );
-  if (!attempt.principalId) return;
-  await enqueueJob(
-    transaction,
-    'queueDueCallbacks',
-    { campaignId: attempt.campaignId, principalId: attempt.principalId, dueAt: attempt.callbackAt },
-    { delayMs: attempt.callbackAt - now, jobKey: `callback:${attempt.id}` },
-  );
+  if (callback?.principalId) await scheduleCallback(transaction, callback, now);
 }
 
 /**

@@ -1,4 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { PRINCIPAL_ROLES } from '../../constants.js';
+import { queryRow } from '../../db/database.js';
 import { users } from '../../db/schema/accounts.js';
 import { campaigns, memberships } from '../../db/schema/campaigns.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
@@ -74,4 +76,21 @@ export async function lockOwnedCampaign(transaction, { campaign, user }) {
   const row = await lockCampaign(transaction, campaign.id);
   if (row.ownerId !== user.id) throw new ApiError(403, 'forbidden', `user ${user.id} is no longer the owner`);
   return row;
+}
+
+/**
+ * Returns `principalId` if that user can still be a principal of the campaign, otherwise the owner's id.
+ * In a transaction, the lock makes a concurrent removal wait, so that its handover includes the new work.
+ */
+export async function getCurrentPrincipalId(executor, campaignId, principalId) {
+  const { currentPrincipalId } = await queryRow(
+    executor,
+    `select coalesce(
+       (select user_id from memberships
+        where campaign_id = $1 and user_id = $2 and status = 'active' and role = any($3) for share),
+       owner_id) as "currentPrincipalId"
+     from campaigns where id = $1`,
+    [campaignId, principalId, PRINCIPAL_ROLES],
+  );
+  return currentPrincipalId;
 }

@@ -4,13 +4,13 @@ import { eq } from 'drizzle-orm';
 import { queryRows, runTransaction } from '../../db/database.js';
 import { sessions } from '../../db/schema/sessions.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
-import { assignCalls } from '../calls/assignment.js';
+import { assignCalls, RECORD_FORMER_PRINCIPAL } from '../calls/assignment.js';
 import { attachDueCallbacks } from '../calls/callbacks.js';
 import { IS_DO_NOT_CALL } from '../contacts/queries.js';
 import { publishListChange, publishSessionChange } from '../live/events.js';
 import { queueCalendarEntry, syncReminders } from '../reminders/scheduling.js';
 import { getSession } from './queries.js';
-import { checkStartAt, resolvePrincipalId } from './validation.js';
+import { checkStartAt, createCancelledError, resolvePrincipalId } from './validation.js';
 
 /** `principalIds` are further principals whose calls changed. */
 export function publishChanges(context, session, principalIds = []) {
@@ -59,18 +59,18 @@ export async function createSession(context, input, copiedSessionId) {
     durationMin,
     reminderOffsetsMin,
     campaignId: context.campaign.id,
-    principalId: await resolvePrincipalId(context.database, context, input.principalId),
     status: input.startAt ? 'scheduled' : 'active',
   };
-  const principalIds = await runTransaction(context.database, async (transaction) => {
-    const session = await insertSession(transaction, values, now);
-    if (!session) return [];
+  const change = await runTransaction(context.database, async (transaction) => {
+    const principalId = await resolvePrincipalId(transaction, context, input.principalId);
+    const session = await insertSession(transaction, { ...values, principalId }, now);
+    if (!session) return null;
     if (copiedSessionId) await copyCalls(transaction, copiedSessionId, session);
-    const assignedPrincipalIds = await assignCalls(transaction, context, callIds, session);
+    const principalIds = await assignCalls(transaction, context, callIds, session);
     if (session.status === 'active') await attachDueCallbacks(transaction, session, now);
-    return assignedPrincipalIds;
+    return { session, principalIds };
   });
-  publishChanges(context, values, principalIds);
+  if (change) publishChanges(context, change.session, change.principalIds);
   return getSession(context, id);
 }
 
@@ -91,7 +91,7 @@ async function lockSession(transaction, sessionId) {
 }
 
 function checkIsOpen({ id, status }) {
-  if (status === 'cancelled') throw new ApiError(409, 'session_cancelled', `session ${id} is cancelled`);
+  if (status === 'cancelled') throw createCancelledError(id);
   if (status === 'done') throw new ApiError(409, 'session_finished', `session ${id} is done`);
 }
 
@@ -115,7 +115,7 @@ async function transferCalls(transaction, session) {
   await queryRows(
     transaction,
     `update calls set principal_id = $2, updated_at = now(),
-       former_principal_ids = array_remove(array_remove(former_principal_ids, principal_id) || principal_id, null)
+       ${RECORD_FORMER_PRINCIPAL}
      where id in (select id from calls where session_id = $1 order by id for no key update)`,
     [session.id, session.principalId],
   );

@@ -1,9 +1,10 @@
 import { z } from '@hono/zod-openapi';
 import { queryRow, queryRows } from '../../db/database.js';
-import { ApiError, createNotFoundError } from '../../http/errors.js';
+import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import { IdSchema, TimestampInputSchema } from '../../http/schemas.js';
 import { IS_CALLABLE } from '../calls/queries.js';
+import { checkHasPrincipal, createCancelledError } from './validation.js';
 
 const CursorSchema = z.tuple([TimestampInputSchema, IdSchema]);
 
@@ -11,7 +12,7 @@ const CursorSchema = z.tuple([TimestampInputSchema, IdSchema]);
 const IS_SESSION_VISIBLE = 'campaign_id = $2 and ($1::uuid is null or principal_id = $1)';
 
 /** Returns a query for the API form of the `sessions` rows that `sessionQuery` selects. */
-export const selectSessions = (sessionQuery) => `
+const selectSessions = (sessionQuery) => `
   select session.id, session.campaign_id as "campaignId", session.title, session.principal_id as "principalId",
     (select display_name from users where id = session.principal_id) as "principalName",
     session.start_at as "startAt", session.duration_min as "durationMin",
@@ -88,8 +89,7 @@ export async function requireSession(executor, { campaign, principalScopeId }, s
     [principalScopeId, campaign.id, sessionId],
   );
   if (!session) throw createNotFoundError('session', sessionId);
-  if (session.status === 'cancelled') {
-    throw new ApiError(409, 'session_cancelled', `session ${sessionId} is cancelled`);
-  }
+  if (session.status === 'cancelled') throw createCancelledError(sessionId);
+  if (session.status === 'done') await checkHasPrincipal(executor, session);
   return session;
 }

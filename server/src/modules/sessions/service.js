@@ -6,9 +6,11 @@ import { addLocalDays } from '../../utils/timeZones.js';
 import { assignCalls } from '../calls/assignment.js';
 import { attachDueCallbacks, detachCallbacks } from '../calls/callbacks.js';
 import { IS_CALLABLE } from '../calls/queries.js';
+import { getCurrentPrincipalId } from '../campaigns/queries.js';
 import { publishSessionChange } from '../live/events.js';
 import { insertSession, publishChanges } from './planning.js';
 import { getSession, requireSession } from './queries.js';
+import { checkHasPrincipal, createCancelledError } from './validation.js';
 
 /** Sets the status of a session that is not cancelled, and returns its row. */
 async function setSessionStatus(transaction, sessionId, status) {
@@ -17,13 +19,14 @@ async function setSessionStatus(transaction, sessionId, status) {
     .set({ status })
     .where(and(eq(sessions.id, sessionId), ne(sessions.status, 'cancelled')))
     .returning();
-  if (!session) throw new ApiError(409, 'session_cancelled', `session ${sessionId} is cancelled`);
+  if (!session) throw createCancelledError(sessionId);
   return session;
 }
 
 export async function startSession(context, sessionId) {
   const { session, callbackCount } = await runTransaction(context.database, async (transaction) => {
     const row = await setSessionStatus(transaction, sessionId, 'active');
+    await checkHasPrincipal(transaction, row);
     return {
       session: row,
       callbackCount: await attachDueCallbacks(transaction, row, context.adapters.clock.now()),
@@ -47,13 +50,14 @@ export async function finishSession(context, sessionId) {
 /** Returns the principal's next scheduled session. If there is none, creates one for this time tomorrow. */
 async function findOrCreateNextSession(transaction, { campaign, adapters }, session) {
   const now = adapters.clock.now();
+  const principalId = await getCurrentPrincipalId(transaction, campaign.id, session.principalId);
   const [nextSession] = await transaction
     .select()
     .from(sessions)
     .where(
       and(
         eq(sessions.campaignId, campaign.id),
-        eq(sessions.principalId, session.principalId),
+        eq(sessions.principalId, principalId),
         eq(sessions.status, 'scheduled'),
         gt(sessions.startAt, now),
       ),
@@ -62,7 +66,7 @@ async function findOrCreateNextSession(transaction, { campaign, adapters }, sess
     .limit(1);
   if (nextSession) return nextSession;
 
-  const { campaignId, principalId, title, durationMin, reminderOffsetsMin } = session;
+  const { campaignId, title, durationMin, reminderOffsetsMin } = session;
   const startAt = addLocalDays(now, 1, campaign.timeZone);
   startAt.setUTCMinutes(0, 0, 0);
   const values = { campaignId, principalId, title, durationMin, reminderOffsetsMin, startAt };

@@ -1,7 +1,8 @@
 import { and, asc, desc, eq, inArray } from 'drizzle-orm';
 import { PRINCIPAL_ROLES } from '../../constants.js';
 import { memberships } from '../../db/schema/campaigns.js';
-import { createFieldError } from '../../http/errors.js';
+import { ApiError, createFieldError } from '../../http/errors.js';
+import { getCurrentPrincipalId } from '../campaigns/queries.js';
 
 /** Allows for the time between opening the form and submitting it. */
 const START_TOLERANCE_MS = 5 * 60_000;
@@ -27,7 +28,9 @@ export async function resolvePrincipalId(executor, { campaign, user, role }, req
     )
     // The enum lists `owner` before `principal`.
     .orderBy(desc(memberships.role), asc(memberships.createdAt))
-    .limit(1);
+    .limit(1)
+    // A concurrent removal waits, so that its handover includes the session.
+    .for('share');
   if (!membership || (role === 'principal' && principalId !== user.id)) {
     throw createFieldError(
       'principalId',
@@ -36,4 +39,14 @@ export async function resolvePrincipalId(executor, { campaign, user, role }, req
     );
   }
   return membership.userId;
+}
+
+export function createCancelledError(sessionId) {
+  return new ApiError(409, 'session_cancelled', `session ${sessionId} is cancelled`);
+}
+
+/** Throws 409 for a completed session that still names a former principal, who would never make its calls. */
+export async function checkHasPrincipal(executor, { id, campaignId, principalId }) {
+  if ((await getCurrentPrincipalId(executor, campaignId, principalId)) === principalId) return;
+  throw new ApiError(409, 'session_finished', `session ${id} is done and belongs to a former principal`);
 }

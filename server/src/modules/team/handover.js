@@ -1,5 +1,6 @@
 import { queryRows } from '../../db/database.js';
-import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { RECORD_FORMER_PRINCIPAL } from '../calls/assignment.js';
+import { scheduleCallback } from '../calls/callbacks.js';
 import { queueCalendarEntry } from '../reminders/scheduling.js';
 
 /** A call that someone still has to make. */
@@ -17,7 +18,7 @@ const HAND_OVER_SESSIONS = `
 const HAND_OVER_CALLS = `
   with moved as (
     update calls set principal_id = $3, updated_at = now(),
-      former_principal_ids = array_remove(former_principal_ids, principal_id) || principal_id
+      ${RECORD_FORMER_PRINCIPAL}
     where campaign_id = $1 and principal_id = $2 and (session_id is null or session_id = any($4))
     returning status, deleted_at, callback_at, callback_attempt_id
   )
@@ -39,12 +40,11 @@ export async function handOverCallLists(transaction, { adapters }, { campaignId,
   }
 
   // Replaces the jobs of `syncCallback`, whose payload names the former principal.
-  for (const { attemptId, callbackAt } of callbacks) {
-    await enqueueJob(
+  for (const callback of callbacks) {
+    await scheduleCallback(
       transaction,
-      'queueDueCallbacks',
-      { campaignId, principalId: ownerId, dueAt: callbackAt },
-      { delayMs: callbackAt - adapters.clock.now(), jobKey: `callback:${attemptId}` },
+      { ...callback, campaignId, principalId: ownerId },
+      adapters.clock.now(),
     );
   }
 }

@@ -51,8 +51,10 @@ export async function writeMembership(transaction, context, campaign, { userId, 
 export async function applyMembershipChange(context, { campaignId, userId, attempts }) {
   publishAccessChange(context, userId);
   publishCampaignChange(context, campaignId);
-  for (const { id, outcome } of attempts)
-    await (outcome ? endAttempt(context, id) : discardAttempt(context, id));
+  for (const { id, outcome } of attempts) {
+    await endAttempt(context, id, 'dropped');
+    if (!outcome) await discardAttempt(context, id);
+  }
 }
 
 /** Gives the member `userId` the `role`, or removes them if it is null. */
