@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { waitForStopSignal } from '../src/utils/signals.js';
 import { createTemporaryDatabase, ensureDatabase, getDatabaseUrl } from './databases.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.js';
 import { ALL_INTERFACES_HOST, LOOPBACK_HOST, startDevServer } from './startDevServer.js';
@@ -28,13 +29,6 @@ function printSummary({ url, port }, { lan, temporary }) {
   if (temporary) return;
   console.log(`Demo logins, password ${DEMO_PASSWORD}:`);
   for (const { email, displayName } of DEMO_LOGINS) console.log(`  ${email.padEnd(24)}${displayName}`);
-}
-
-/** Resolves at the first signal. The listeners stay, because npm forwards a terminal's signal a second time. */
-function waitForStopSignal() {
-  return new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
-  });
 }
 
 function describeError(error) {

@@ -8,6 +8,7 @@ import { createDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrateDatabase.js';
 import { createLogger } from './logger.js';
 import { startServer } from './startServer.js';
+import { waitForStopSignal } from './utils/signals.js';
 
 async function runServer() {
   const config = readConfig(process.env);
@@ -27,14 +28,12 @@ async function runServer() {
       : null,
   };
   const server = await startServer(createApp({ config, database, adapters, logger }));
+  const stopSignal = waitForStopSignal();
   logger.info({ host: config.host, port: server.port }, 'server is listening');
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await server.stop();
-      await database.$client.end();
-    });
-  }
+  await stopSignal;
+  await server.stop();
+  await database.$client.end();
 }
 
 try {

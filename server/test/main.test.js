@@ -50,8 +50,8 @@ function spawnMain(variables) {
   return { child, exitPromise };
 }
 
-async function startMain() {
-  const { child, exitPromise } = spawnMain();
+async function startMain(variables) {
+  const { child, exitPromise } = spawnMain(variables);
   for await (const line of createInterface({ input: child.stdout })) {
     const { msg, port } = JSON.parse(line);
     if (msg === 'server is listening') {
@@ -89,6 +89,25 @@ it('exits with code 0 on SIGTERM', async () => {
   child.kill('SIGTERM');
 
   expect(await exitPromise).toEqual({ exitCode: 0, errorOutput: '' });
+});
+
+it('exits with code 0 if a second signal arrives during the shutdown', async () => {
+  const { child, exitPromise } = await startMain();
+
+  child.kill('SIGINT');
+  child.kill('SIGTERM');
+
+  expect(await exitPromise).toEqual({ exitCode: 0, errorOutput: '' });
+});
+
+it('starts two processes together on an empty database', async () => {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  onTestFinished(drop);
+
+  const processes = await Promise.all([1, 2].map(() => startMain({ DATABASE_URL: databaseUrl })));
+
+  const responses = await Promise.all(processes.map(({ client }) => client.get('/health')));
+  expect(responses).toMatchObject([{ status: 200 }, { status: 200 }]);
 });
 
 it('exits with one line if a variable is missing', async () => {

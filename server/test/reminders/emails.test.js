@@ -44,6 +44,15 @@ describe('the calendar entry', () => {
     ]);
   });
 
+  it('gains no line from a title or a name with line breaks', async () => {
+    const { campaign, staff } = await createTeam(server);
+    const text = 'Lunch"\r\nX-INJECTED:1\rX-INJECTED:2\nX-INJECTED:3';
+    const principal = await createMember(server, campaign, 'principal', { displayName: text });
+    await createSession(staff, { title: text, principalId: principal.id, startAt: NEXT_WEEK });
+    const [lines] = await receiveCalendarEntries(principal);
+    expect(lines.join('\n')).not.toMatch(/^X-INJECTED/m);
+  });
+
   it('keeps its UID and raises its SEQUENCE on a reschedule', async () => {
     const { principal, staff, session } = await arrangeDeliveredEntry();
     await staff.patch(`/sessions/${session.id}`, { startAt: '2031-06-19T15:00:00Z' });
