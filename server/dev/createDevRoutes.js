@@ -15,6 +15,8 @@ const STATIC_FILE_TYPES = {
   'samples/donors.csv': 'text/csv',
 };
 
+const VOICEMAIL_EVENT_REASONS = ['human', 'no_beep', 'speech', 'finished', 'interrupted', 'failed'];
+
 const NextCallSchema = z.object({
   scenario: z.enum(Object.keys(CALL_SCENARIOS)),
   e164: z
@@ -23,8 +25,17 @@ const NextCallSchema = z.object({
     .optional(),
 });
 const CallEventSchema = z.object({
-  type: z.enum(['ringing', 'answered', 'machineDetected', 'ended']),
-  reason: z.enum(END_REASONS).default('contact_hangup'),
+  type: z.enum([
+    'ringing',
+    'answered',
+    'machineDetected',
+    'voicemailReady',
+    'voicemailUnavailable',
+    'callerSpoke',
+    'playbackEnded',
+    'ended',
+  ]),
+  reason: z.enum([...END_REASONS, ...VOICEMAIL_EVENT_REASONS]).default('contact_hangup'),
 });
 const ClockSchema = z.object({ time: z.iso.datetime({ offset: true }) });
 const ClockAdvanceSchema = z.object({ durationMs: z.int32().positive() });

@@ -15,8 +15,8 @@ function createTelephony({ wait = async () => {} } = {}) {
 
 describe('fake telephony', () => {
   it.each([
-    ['answer', ['ringing', 'answered'], 1],
-    ['machine', ['ringing', 'answered', 'machineDetected'], 1],
+    ['answer', ['ringing', 'answered', 'voicemailUnavailable:human'], 1],
+    ['machine', ['ringing', 'answered', 'machineDetected', 'voicemailReady'], 1],
     ['ring_out', ['ringing', 'ended:no_answer'], 0],
     ['busy', ['ended:busy'], 0],
     ['invalid_number', ['ended:invalid_number'], 0],
