@@ -13,7 +13,7 @@ function replaceDatabaseName(databaseUrl, databaseName) {
   return Object.assign(new URL(databaseUrl), { pathname: `/${databaseName}` }).href;
 }
 
-export function getDatabaseName(databaseUrl) {
+function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

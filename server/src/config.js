@@ -1,5 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
+import { parseJsonText } from './utils/parseJsonText.js';
 
 const EnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -30,15 +31,6 @@ const IceServersSchema = z.array(
   }),
 );
 
-function parseJson(text, context) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    context.addIssue({ code: 'custom', message: 'must be JSON' });
-    return z.NEVER;
-  }
-}
-
 /** Telephony is optional, but once one of these variables is set, all without a default are required. */
 const ASTERISK_VARIABLES = {
   ASTERISK_ARI_URL: z
@@ -48,7 +40,7 @@ const ASTERISK_VARIABLES = {
   ASTERISK_ARI_PASSWORD: z.string().min(24, 'must have at least 24 characters'),
   ASTERISK_SIP_URL: z.url({ protocol: /^wss?$/, error: 'must be a ws:// or wss:// URL' }),
   ASTERISK_CALLER_ID: z.e164('must be an E.164 number'),
-  ASTERISK_ICE_SERVERS: z.string().transform(parseJson).pipe(IceServersSchema).default([]),
+  ASTERISK_ICE_SERVERS: z.string().transform(parseJsonText).pipe(IceServersSchema).default([]),
 };
 
 function getAsteriskSettings(data) {

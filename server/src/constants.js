@@ -9,6 +9,8 @@ export const PUSH_PLATFORMS = ['ios', 'android'];
 export const CALL_PRIORITIES = ['high', 'normal', 'low'];
 export const CALL_SOURCES = ['manual', 'csv', 'extension'];
 export const CALL_STATUSES = ['pending', 'in_progress', 'completed', 'skipped', 'voicemail_left', 'failed'];
+/** The statuses of a call that someone still has to make. */
+export const OPEN_CALL_STATUSES = ['pending', 'in_progress', 'skipped'];
 export const OUTCOMES = [
   'pledged',
   'declined',

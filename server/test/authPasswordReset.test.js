@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { verify } from '@node-rs/argon2';
 import { expect, it, vi } from 'vitest';
 import {
@@ -7,7 +6,6 @@ import {
   generateEmail,
   getCodeError,
   getWrongCode,
-  openSubscribedSocket,
   OTHER_PASSWORD,
   PASSWORD,
   postSignIn,
@@ -16,6 +14,7 @@ import {
 } from './support/accounts.js';
 import { createTeam, requireSuccess } from './support/factories.js';
 import { createHttpClient } from './support/httpClient.js';
+import { subscribeSocket } from './support/socketClient.js';
 import { setUpTestServer } from './support/testServer.js';
 
 vi.mock('@node-rs/argon2', { spy: true });
@@ -70,13 +69,12 @@ it('revokes nothing before the code is confirmed', async () => {
 });
 
 it("closes the user's open sockets", async () => {
-  const { campaign, staff } = await createTeam(server);
-  const closeEvent = once(await openSubscribedSocket(server, staff.token, campaign.id), 'close');
+  const { staff } = await createTeam(server);
+  const socket = await subscribeSocket(server.url, staff);
 
   await resetPassword(staff.email);
 
-  const [closeCode] = await closeEvent;
-  expect(closeCode).toBe(4401);
+  expect(await socket.waitForClose()).toBe(4401);
 });
 
 it('rejects a sign-in whose password was verified while the reset committed', async () => {

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
@@ -7,7 +6,6 @@ import { hashText } from '../src/utils/tokens.js';
 import {
   createAccount,
   generateEmail,
-  openSubscribedSocket,
   OTHER_PASSWORD,
   PASSWORD,
   postSignIn,
@@ -15,6 +13,7 @@ import {
 } from './support/accounts.js';
 import { createTeam, requireSuccess } from './support/factories.js';
 import { createHttpClient } from './support/httpClient.js';
+import { subscribeSocket } from './support/socketClient.js';
 import { setUpTestServer } from './support/testServer.js';
 
 vi.mock('@node-rs/argon2', { spy: true });
@@ -92,12 +91,11 @@ describe('sign-out', () => {
   });
 
   it("closes the token's open socket", async () => {
-    const { campaign, staff } = await createTeam(server);
-    const closeEvent = once(await openSubscribedSocket(server, staff.token, campaign.id), 'close');
+    const { staff } = await createTeam(server);
+    const socket = await subscribeSocket(server.url, staff);
 
     requireSuccess(await staff.post('/auth/sign-out'));
 
-    const [closeCode] = await closeEvent;
-    expect(closeCode).toBe(4401);
+    expect(await socket.waitForClose()).toBe(4401);
   });
 });

@@ -1,10 +1,10 @@
-import { once } from 'node:events';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { callerIdCodes } from '../src/db/schema/campaigns.js';
 import { RATE_LIMITS } from '../src/modules/rateLimits/service.js';
-import { getCodeError, getWrongCode, openSubscribedSocket } from './support/accounts.js';
+import { getCodeError, getWrongCode } from './support/accounts.js';
 import { createTeam, generatePhoneNumber, requireSuccess } from './support/factories.js';
+import { subscribeSocket } from './support/socketClient.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
@@ -159,12 +159,11 @@ describe('verification', () => {
   it("notifies the campaign's members", async () => {
     const { campaign, owner, principal } = await createUnverifiedTeam();
     const code = await receiveSpokenCode(owner);
-    const messageEvent = once(await openSubscribedSocket(server, principal.token, campaign.id), 'message');
+    const socket = await subscribeSocket(server.url, principal);
 
     requireSuccess(await postCode(owner, code));
 
-    const [message] = await messageEvent;
-    expect(JSON.parse(message)).toEqual({ type: 'campaign.changed', campaignId: campaign.id });
+    expect((await socket.waitForMessage('campaign.changed')).campaignId).toBe(campaign.id);
   });
 
   it('rejects the code of an earlier call to another number', async () => {

@@ -86,3 +86,8 @@ export function isUniqueViolation(error, constraintName) {
   const { code, constraint } = error.cause ?? error;
   return code === UNIQUE_VIOLATION_CODE && constraint === constraintName;
 }
+
+/** Serializes the transactions that pass the same `key` until `transaction` ends. */
+export async function acquireAdvisoryLock(transaction, key) {
+  await queryRows(transaction, 'select pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
+}

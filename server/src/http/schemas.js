@@ -26,13 +26,15 @@ export const TimeZoneSchema = z
   .refine(findTimeZone, 'must be an IANA time zone name')
   .overwrite((name) => findTimeZone(name) ?? name);
 
-/** A trimmed string that PostgreSQL can store: it has no NUL character and no lone surrogate. */
+/** Refuses text that PostgreSQL cannot store: a NUL character or a lone surrogate. */
+export const checkStorableText = z.refine(
+  (text) => !text.includes('\0') && text.isWellFormed(),
+  'must be valid Unicode without NUL',
+);
+
+/** A trimmed string that PostgreSQL can store. */
 export function createTextSchema(maxLength) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength)
-    .refine((text) => !text.includes('\0') && text.isWellFormed(), 'must be valid Unicode without NUL');
+  return z.string().trim().max(maxLength).check(checkStorableText);
 }
 
 export const NameSchema = createTextSchema(LIMITS.maxNameLength).min(1);

@@ -117,7 +117,7 @@ it('hangs up the call of a user who is removed from the campaign', async () => {
   const { principal, attempt } = await createLiveCall(server);
   await server.database.delete(memberships).where(eq(memberships.userId, principal.id));
   server.context.liveEvents.publish({ type: 'access.changed', userId: principal.id });
-  await expect.poll(() => findAdapterCall(server, attempt), { timeout: 10_000 }).toBeUndefined();
+  await expect.poll(() => findAdapterCall(server, attempt)).toBeUndefined();
 });
 
 describe('a dropped call without a result', () => {

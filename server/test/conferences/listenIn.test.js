@@ -9,7 +9,6 @@ import { subscribeSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
-const POLL_OPTIONS = { timeout: 10_000 };
 
 const postListen = (member, attempt) => member.post(`/conferences/${attempt.conferenceId}/listen`);
 const postDisclosure = (member, attempt, listener) =>
@@ -114,7 +113,7 @@ describe('leaving', () => {
   it('follows a sign-out', async () => {
     const { staff, attempt } = await createListenedCall();
     await staff.post('/auth/sign-out');
-    await expect.poll(() => findAdapterCall(server, attempt).listenerIds, POLL_OPTIONS).toEqual([]);
+    await expect.poll(() => findAdapterCall(server, attempt).listenerIds).toEqual([]);
   });
 
   it('follows the loss of the staff role', async () => {
@@ -124,7 +123,7 @@ describe('leaving', () => {
       .set({ role: 'principal' })
       .where(and(eq(memberships.campaignId, campaign.id), eq(memberships.userId, staff.id)));
     server.context.liveEvents.publish({ type: 'access.changed', userId: staff.id });
-    await expect.poll(() => listListeners(principal, attempt), POLL_OPTIONS).toEqual([]);
+    await expect.poll(() => listListeners(principal, attempt)).toEqual([]);
   });
 });
 

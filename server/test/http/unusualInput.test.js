@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../src/modules/routes.js';
 import { PASSWORD } from '../support/accounts.js';
-import { createCallList, generatePhoneNumber } from '../support/factories.js';
+import { createCallList, createTeam, generatePhoneNumber } from '../support/factories.js';
 import { createLiveCall } from '../support/liveCalls.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -90,6 +90,21 @@ function sendRequest(route, list, fieldName, value) {
 const cases = routes.flatMap((route) =>
   Object.keys((route.body ?? route.query)?.shape ?? {}).map((fieldName) => ({ route, fieldName })),
 );
+
+it.each([
+  ['multipart/form-data; boundary=missing', 400],
+  ['application/json', 415],
+])('refuses an import whose %s body has no form with status %i', async (contentType, expectedStatus) => {
+  const { staff } = await createTeam(server);
+
+  const { status } = await staff.post(
+    `/campaigns/${staff.campaignId}/imports`,
+    {},
+    { 'content-type': contentType },
+  );
+
+  expect(status).toBe(expectedStatus);
+});
 
 describe('unusual input', () => {
   it.each(cases)('causes no server error in $route.operationId $fieldName', async ({ route, fieldName }) => {

@@ -168,6 +168,6 @@ describe('the line', () => {
     const { principal, attempt } = await createPhoneCall();
     await principal.post(`/attempts/${attempt.id}/hang-up`);
     await principal.post('/auth/sign-out');
-    await expect.poll(() => server.telephony.isLineOpen(principal.id), { timeout: 10_000 }).toBe(false);
+    await expect.poll(() => server.telephony.isLineOpen(principal.id)).toBe(false);
   });
 });

@@ -48,6 +48,12 @@ describe('subscribing', () => {
     expect(await socket.waitForClose()).toBe(4400);
   });
 
+  it('closes with 1009 for a message above 64 KB', async () => {
+    const socket = await openSocket(server.url);
+    socket.send('a'.repeat(64 * 1024 + 1));
+    expect(await socket.waitForClose()).toBe(1009);
+  });
+
   it('answers a ping', async () => {
     const socket = await openSocket(server.url);
     socket.send({ type: 'ping' });

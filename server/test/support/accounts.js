@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { onTestFinished } from 'vitest';
-import { WebSocket } from 'ws';
 import { requireSuccess } from './factories.js';
 import { createHttpClient } from './httpClient.js';
 
@@ -54,14 +51,4 @@ export async function startPasswordReset(server, email) {
 
 export function postSignIn(server, email, password, headers) {
   return server.anonymous.post('/auth/sign-in', { email, password }, headers);
-}
-
-/** Returns a socket that is subscribed to `campaignId` until the test ends. */
-export async function openSubscribedSocket(server, token, campaignId) {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`);
-  onTestFinished(() => socket.close());
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ type: 'subscribe', token, campaignId }));
-  await once(socket, 'message');
-  return socket;
 }

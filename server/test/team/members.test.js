@@ -8,6 +8,7 @@ import {
   createUser,
   saveResult,
 } from '../support/factories.js';
+import { findAdapterCall } from '../support/liveCalls.js';
 import { connectCall, getCall, getHome, getIds, listAttempts, listCalls } from '../support/requests.js';
 import { subscribeSocket } from '../support/socketClient.js';
 import { setUpTestServer, startSecondInstance } from '../support/testServer.js';
@@ -20,7 +21,7 @@ const HOUR_MS = 60 * 60_000;
 const leaveCampaign = (member) => member.delete(`/campaigns/${member.campaignId}/membership`);
 const getSession = async (member, session) => (await member.get(`/sessions/${session.id}`)).body;
 const getRole = async (member) => (await member.get(`/campaigns/${member.campaignId}`)).body.role;
-const isLive = (attempt) => server.telephony.getLiveCalls().some(({ attemptId }) => attemptId === attempt.id);
+const isLive = (attempt) => Boolean(findAdapterCall(server, attempt));
 
 it("reports each member's email and open work to the owner", async () => {
   const { owner, principal, call } = await createCallList(server, 2);

@@ -1,8 +1,7 @@
+import { joinParagraphs } from '../../utils/emailText.js';
 import { CODE_LIFETIME_MIN } from './oneTimeCodes.js';
 
 // Anyone can cause these emails to be sent to any address, so they contain no text from the request.
-
-export const joinParagraphs = (...paragraphs) => `${paragraphs.join('\n\n')}\n`;
 
 export function createSignUpEmail(code) {
   return {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
-import { queryRows, runTransaction } from '../../db/database.js';
+import { acquireAdvisoryLock, runTransaction } from '../../db/database.js';
 import { calls } from '../../db/schema/calls.js';
 import { contacts } from '../../db/schema/contacts.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
@@ -38,7 +38,7 @@ export async function createCall(context, input) {
 
   const contact = await runTransaction(context.database, async (transaction) => {
     // Serializes repeated requests with the same `id`, so that only the first inserts a contact.
-    await queryRows(transaction, 'select pg_advisory_xact_lock(hashtextextended($1, 0))', [id]);
+    await acquireAdvisoryLock(transaction, id);
     if (await transaction.$count(calls, eq(calls.id, id))) return null;
 
     const session = sessionId ? await requireSession(transaction, context, sessionId) : null;

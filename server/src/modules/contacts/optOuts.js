@@ -1,4 +1,5 @@
 import { queryRows, runTransaction } from '../../db/database.js';
+import { publishListChange } from '../live/events.js';
 import { lockContact } from './queries.js';
 
 /** Records an opt-out from `source` for every number of each contact of `contactIds`. */
@@ -25,11 +26,11 @@ export async function extendOptOuts(transaction, contactIds) {
   );
 }
 
-export async function markDoNotCall({ database, liveEvents, campaign }, contactId) {
-  await runTransaction(database, async (transaction) => {
+export async function markDoNotCall(context, contactId) {
+  await runTransaction(context.database, async (transaction) => {
     await lockContact(transaction, contactId);
     await addOptOuts(transaction, [contactId], 'staff');
   });
   // Other contacts can share the opted-out numbers, so the event names no contact.
-  liveEvents.publish({ type: 'calls.changed', campaignId: campaign.id });
+  publishListChange(context, context.campaign.id);
 }

@@ -42,7 +42,7 @@ async function loadTimeZones(e164) {
 }
 
 /** Returns every IANA zone in which the number `e164` may be. */
-export async function getPhoneTimeZones(e164) {
+async function getPhoneTimeZones(e164) {
   const prefix = e164.slice(0, e164.startsWith('+1') ? NANP_PREFIX_LENGTH : INTERNATIONAL_PREFIX_LENGTH);
   if (!timeZonesByPrefix.has(prefix)) timeZonesByPrefix.set(prefix, loadTimeZones(e164));
   return timeZonesByPrefix.get(prefix);

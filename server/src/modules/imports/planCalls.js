@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { OPEN_CALL_STATUSES } from '../../constants.js';
 import { createIssue } from './issues.js';
-
-const OPEN_STATUSES = ['pending', 'in_progress', 'skipped'];
 
 function createCall({ contact, call }) {
   return {
@@ -33,7 +32,7 @@ export function planCalls(drafts, storedCalls, now) {
       plan.callIds.push(call.id);
       continue;
     }
-    if (OPEN_STATUSES.includes(storedCall.status) && hasChanges(storedCall, draft.call)) {
+    if (OPEN_CALL_STATUSES.includes(storedCall.status) && hasChanges(storedCall, draft.call)) {
       plan.changedCalls.push({ id: storedCall.id, ...draft.call });
     }
     if (storedCall.status !== 'pending') draft.lastRow.warnings.push(createIssue('already_called'));

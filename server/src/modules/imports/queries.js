@@ -1,4 +1,4 @@
-import { queryRows } from '../../db/database.js';
+import { acquireAdvisoryLock, queryRows } from '../../db/database.js';
 import { getIndexedColumns } from '../contacts/searchText.js';
 
 // Sets of keys are passed as JSON objects. A jsonb key lookup is a binary search in any query plan, whereas
@@ -28,9 +28,7 @@ function serializeContacts(contacts) {
 
 /** Serializes the imports of a campaign until `transaction` ends. */
 export async function lockImports(transaction, campaignId) {
-  await queryRows(transaction, 'select pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `imports:${campaignId}`,
-  ]);
+  await acquireAdvisoryLock(transaction, `imports:${campaignId}`);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { CALL_PRIORITIES, CRM_SYSTEMS } from '../../constants.js';
 import { IdSchema } from '../../http/schemas.js';
+import { parseJsonText } from '../../utils/parseJsonText.js';
 import { IMPORT_FIELDS, REQUIRED_FIELDS } from './fields.js';
 
 const ImportFieldSchema = z.enum(IMPORT_FIELDS).openapi('ImportField');
@@ -10,17 +11,7 @@ const RowNumberSchema = z.int().describe('The row number that a spreadsheet show
 
 /** A form field that holds the JSON text of a value of `schema`. */
 function createJsonFieldSchema(schema) {
-  return z
-    .string()
-    .transform((text, context) => {
-      try {
-        return JSON.parse(text);
-      } catch {
-        context.addIssue({ code: 'custom', message: 'must be JSON' });
-        return z.NEVER;
-      }
-    })
-    .pipe(schema);
+  return z.string().transform(parseJsonText).pipe(schema);
 }
 
 export const ImportInputSchema = z

@@ -52,7 +52,7 @@ async function parseUpload({ campaign }, input) {
   };
 }
 
-/** Works out what importing `validRows` changes. The preview and the import share it, so that they agree. */
+/** Computes what importing `validRows` changes. The preview and the import share it, so that they agree. */
 async function planImport(executor, context, input, validRows, { isLocking }) {
   const session = input.sessionId ? await requireSession(executor, context, input.sessionId) : null;
   const storedContacts = await findMatchingContacts(executor, context.campaign.id, validRows, { isLocking });
@@ -84,7 +84,7 @@ async function applyPlan(transaction, context, { session, drafts, newCalls, chan
 }
 
 async function runImport(context, input, upload) {
-  const { database, campaign, user, liveEvents } = context;
+  const { database, campaign, user } = context;
   const { batch, session, hasWiderEffect } = await runTransaction(database, async (transaction) => {
     await lockImports(transaction, campaign.id);
     const plan = await planImport(transaction, context, input, upload.validRows, { isLocking: true });
@@ -98,7 +98,7 @@ async function runImport(context, input, upload) {
       .values({ ...result.batch, campaignId: campaign.id, userId: user.id });
     return result;
   });
-  if (hasWiderEffect) liveEvents.publish({ type: 'calls.changed', campaignId: campaign.id });
+  if (hasWiderEffect) publishListChange(context, campaign.id);
   else publishListChange(context, campaign.id, session ? [session.principalId] : []);
   return batch;
 }

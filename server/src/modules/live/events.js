@@ -25,9 +25,13 @@ export function publishContactChange({ liveEvents }, contact) {
   });
 }
 
-/** Publishes a change to many calls of `principalIds`. */
+/** Publishes a change to many calls of `principalIds` or, if it is omitted, of any principal. */
 export function publishListChange({ liveEvents }, campaignId, principalIds) {
-  liveEvents.publish({ type: 'calls.changed', campaignId, principalIds: [...new Set(principalIds)] });
+  liveEvents.publish({
+    type: 'calls.changed',
+    campaignId,
+    principalIds: principalIds && [...new Set(principalIds)],
+  });
 }
 
 export function publishSessionChange({ liveEvents }, { campaignId, principalId }) {

@@ -1,12 +1,9 @@
 import { z } from '@hono/zod-openapi';
 import { LIMITS } from '../../constants.js';
-import { createPageSchema, IdSchema, TimestampSchema } from '../../http/schemas.js';
+import { checkStorableText, createPageSchema, IdSchema, TimestampSchema } from '../../http/schemas.js';
 
 /** Not trimmed, because the author may be in the middle of a sentence. */
-export const NotesTextSchema = z
-  .string()
-  .max(LIMITS.maxNotesLength)
-  .refine((text) => !text.includes('\0') && text.isWellFormed(), 'must be valid Unicode without NUL');
+export const NotesTextSchema = z.string().max(LIMITS.maxNotesLength).check(checkStorableText);
 
 const NOTES_FIELDS = {
   text: z.string(),

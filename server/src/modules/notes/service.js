@@ -2,7 +2,7 @@ import { queryRow, queryRows, runTransaction } from '../../db/database.js';
 import { noteUploads } from '../../db/schema/notes.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { findAttempt } from '../attempts/queries.js';
-import { publishNotesChange } from '../live/events.js';
+import { publishContactChange, publishNotesChange } from '../live/events.js';
 import { storeSnapshot } from './history.js';
 
 const SAVED_NOTES_DEBOUNCE_MS = 3000;
@@ -78,13 +78,12 @@ export async function uploadNotes(context, attemptId, { text, clientId }) {
 }
 
 /** Runs when typing pauses in the notes of a saved result, which calls and contacts include as `lastResult`. */
-export async function publishSavedNotes({ database, liveEvents }, { attemptId }) {
-  const attempt = await findAttempt(database, attemptId);
+export async function publishSavedNotes(context, { attemptId }) {
+  const attempt = await findAttempt(context.database, attemptId);
   if (!attempt) return;
-  liveEvents.publish({
-    type: 'calls.changed',
+  publishContactChange(context, {
+    id: attempt.contactId,
     campaignId: attempt.campaignId,
     principalIds: [attempt.principalId, attempt.callerId],
-    contactIds: [attempt.contactId],
   });
 }

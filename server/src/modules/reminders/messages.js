@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { addMinutes, format, formatDuration } from 'date-fns';
 import createCalendar from 'ical-generator';
+import { joinParagraphs } from '../../utils/emailText.js';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 1440;
@@ -9,7 +10,6 @@ const MINUTES_PER_DAY = 1440;
 
 const getSessionUrl = (session) => `pledgeline://campaigns/${session.campaignId}/sessions/${session.id}`;
 const formatStart = (session, pattern) => format(session.startAt, pattern, { in: tz(session.timeZone) });
-const joinParagraphs = (...paragraphs) => `${paragraphs.join('\n\n')}\n`;
 
 function formatMinutes(minuteCount) {
   return formatDuration({
@@ -80,7 +80,7 @@ function createCalendarEvent(session, { method, recipient, organizer, now }) {
 }
 
 /** `options` is `{ recipient, organizer, now }` here and in `createCancellationEmail`. */
-export function createInvitationEmail(session, options) {
+export function createCalendarEntryEmail(session, options) {
   const action = session.calendarRevision > 1 ? 'Updated' : 'Scheduled';
   return {
     subject: `${action}: ${session.title}, ${formatStart(session, 'EEE, MMM d, h:mm a')}`,

@@ -5,8 +5,8 @@ import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { pushToUser } from '../notifications/pushTokens.js';
 import { getNotificationSettings } from '../notifications/settings.js';
 import {
+  createCalendarEntryEmail,
   createCancellationEmail,
-  createInvitationEmail,
   createReminderEmail,
   createReminderNotification,
 } from './messages.js';
@@ -63,7 +63,7 @@ export async function sendCalendarEntry({ config, database, adapters }, { sessio
   if (!isCalendarEmailEnabled) return;
 
   const isCancelled = session.status === 'cancelled' || session.principalId !== userId;
-  const createEmail = isCancelled ? createCancellationEmail : createInvitationEmail;
+  const createEmail = isCancelled ? createCancellationEmail : createCalendarEntryEmail;
   const options = { recipient, organizer: config.mailFrom, now: adapters.clock.now() };
   await adapters.mailer.send({ to: recipient.email, ...createEmail(session, options) });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
+import { OPEN_CALL_STATUSES } from '../../constants.js';
 import { queryRows, runTransaction } from '../../db/database.js';
 import { sessions } from '../../db/schema/sessions.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
@@ -162,9 +163,8 @@ export async function cancelSession(context, sessionId) {
     checkIsOpen(previousSession);
     const openCalls = await queryRows(
       transaction,
-      `select id from calls where session_id = $1 and status in ('pending', 'in_progress', 'skipped')
-       order by position, id`,
-      [sessionId],
+      'select id from calls where session_id = $1 and status = any($2) order by position, id',
+      [sessionId, OPEN_CALL_STATUSES],
     );
     const callIds = openCalls.map((call) => call.id);
     await assignCalls(transaction, context, callIds, null);

@@ -1,4 +1,4 @@
-import { joinParagraphs } from '../auth/emails.js';
+import { joinParagraphs } from '../../utils/emailText.js';
 import { INVITATION_LIFETIME_DAYS } from './invitationCodes.js';
 
 const ROLE_DESCRIPTIONS = {

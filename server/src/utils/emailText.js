@@ -1,0 +1,1 @@
+export const joinParagraphs = (...paragraphs) => `${paragraphs.join('\n\n')}\n`;
