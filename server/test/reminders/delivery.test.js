@@ -1,5 +1,4 @@
 import { describe, expect, it, vi } from 'vitest';
-import { queryRows } from '../../src/db/database.js';
 import { memberships } from '../../src/db/schema/campaigns.js';
 import { createSession, createTeam, createUser } from '../support/factories.js';
 import { subscribeSocket } from '../support/socketClient.js';
@@ -103,9 +102,6 @@ describe('the email fallback', () => {
     const sendSpy = vi.spyOn(server.mailer, 'send').mockRejectedValue(new Error('connection refused'));
     await advanceAndRunJobs(server, 2);
     sendSpy.mockRestore();
-    // graphile-worker can store a failure after `runDueJobs` has returned.
-    const failedJobsQuery = 'select from graphile_worker.jobs where last_error is not null';
-    await vi.waitUntil(async () => (await queryRows(server.database, failedJobsQuery)).length > 0, 10_000);
     await advanceAndRunJobs(server, 1);
     expect(getReminderEmails(server, principal)).toHaveLength(1);
   });

@@ -1,10 +1,11 @@
+import { EventEmitter, once } from 'node:events';
 import { runOnce } from 'graphile-worker';
-import { afterAll, beforeAll, beforeEach, inject, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, onTestFinished, vi } from 'vitest';
 import { createFakeClock } from '../../dev/clock.fake.js';
 import { createTemporaryDatabase } from '../../dev/databases.js';
 import { createFakeTelephony } from '../../dev/telephony.fake.js';
 import { createApp } from '../../src/createApp.js';
-import { createDatabase } from '../../src/db/database.js';
+import { createDatabase, queryRow } from '../../src/db/database.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { tasks } from '../../src/modules/tasks.js';
@@ -22,6 +23,19 @@ const TEST_CONFIG = {
   callCountries: ['US', 'CA'],
   mailFrom: 'Pledgeline <no-reply@example.com>',
 };
+
+const JOB_RELEASE_TIMEOUT_MS = 10_000;
+
+/** `runOnce` can return before it has stored a job's completion or failure, so this waits for its locks. */
+async function runDueJobs(context) {
+  const events = new EventEmitter();
+  const poolEvent = once(events, 'pool:create');
+  await runOnce({ ...createWorkerOptions(context, tasks), events });
+  const [{ workerPool }] = await poolEvent;
+  const findLockedJob = () =>
+    queryRow(context.database, 'select id from graphile_worker.jobs where locked_by = $1', [workerPool.id]);
+  await vi.waitUntil(async () => !(await findLockedJob()), { timeout: JOB_RELEASE_TIMEOUT_MS, interval: 10 });
+}
 
 /** Starts another instance, with its own pool, on the database of `server` for the calling test. Returns its URL. */
 export async function startSecondInstance({ databaseUrl, context: { config, adapters, logger } }) {
@@ -63,7 +77,7 @@ export function setUpTestServer({ config, adapters: adapterOverrides } = {}) {
       databaseUrl,
       context,
       anonymous: createHttpClient(url),
-      runDueJobs: () => runOnce(createWorkerOptions(context, tasks)),
+      runDueJobs: () => runDueJobs(context),
     });
     stopServer = async () => {
       await stop();
