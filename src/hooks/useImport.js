@@ -5,9 +5,12 @@ import { createImport } from '../api/services/importsApi';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useCampaign } from '../contexts/CampaignContext';
 
+const SESSION_ERROR_CODES = ['not_found', 'session_cancelled'];
+
 /**
  * The state of importing `file`. `preview` is the latest successful dry run, which is repeated whenever `options`
  * change; `options.mapping` is null until the user overrides the suggested one. `batch` is the finished import.
+ * If the server refuses `options.sessionId`, it is reset to null and `isSessionUnavailable` is set.
  */
 export function useImport(file, initialSessionId) {
   const { id: campaignId } = useCampaign();
@@ -15,6 +18,7 @@ export function useImport(file, initialSessionId) {
   const queryClient = useQueryClient();
   const [uploadFraction, setUploadFraction] = useState(0);
   const [preview, setPreview] = useState(null);
+  const [isSessionUnavailable, setIsSessionUnavailable] = useState(false);
   const [options, setOptions] = useState({
     mapping: null,
     sessionId: initialSessionId,
@@ -22,13 +26,24 @@ export function useImport(file, initialSessionId) {
     rowResolutions: {},
   });
 
-  function uploadFile(isDryRun, signal) {
+  function changeOptions(changes) {
+    importMutation.reset();
+    if (changes.sessionId) setIsSessionUnavailable(false);
+    setOptions((currentOptions) => ({ ...currentOptions, ...changes }));
+  }
+
+  async function uploadFile(isDryRun, signal) {
+    const input = { file, isDryRun, ...options };
     setUploadFraction(0);
-    return createImport(
-      campaignId,
-      { file, isDryRun, ...options },
-      { onProgress: setUploadFraction, signal },
-    );
+    try {
+      return await createImport(campaignId, input, { onProgress: setUploadFraction, signal });
+    } catch (error) {
+      if (options.sessionId && SESSION_ERROR_CODES.includes(error.code)) {
+        changeOptions({ sessionId: null });
+        setIsSessionUnavailable(true);
+      }
+      throw error;
+    }
   }
 
   const importMutation = useMutation({
@@ -50,10 +65,8 @@ export function useImport(file, initialSessionId) {
 
   return {
     options,
-    changeOptions(changes) {
-      importMutation.reset();
-      setOptions((currentOptions) => ({ ...currentOptions, ...changes }));
-    },
+    changeOptions,
+    isSessionUnavailable,
     uploadFraction,
     preview,
     isPreviewLoading: previewQuery.isFetching,

@@ -50,8 +50,6 @@ export function describeImportError(error, file) {
   if (code in FILE_REFUSALS) return { ...FILE_REFUSALS[code](details, file), isFileRefused: true };
   if (code === 'mapping_incomplete')
     return { title: 'A required column is missing', message: describeMissingFields(details.missingFields) };
-  if (code === 'not_found' || code === 'session_cancelled')
-    return { title: 'That session is no longer available', message: 'Choose another one for these calls.' };
   const titles = { network_error: 'No connection', timeout: 'This is taking too long' };
   return { title: titles[code] ?? "Couldn't send the file", message: describeError(error) };
 }

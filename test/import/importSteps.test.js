@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FakeApiError } from '../../dev/api.fake';
 import { buildCall, buildSession } from '../../dev/records.fake';
 import openApiDocument from '../../server/openapi.json';
 import { IMPORT_FIELD_LABELS } from '../../src/utils/importFields';
@@ -99,6 +100,41 @@ describe('review', () => {
     await pressButton('Import 1 row');
 
     expect(getLastForm(api)).toMatchObject({ dryRun: 'false', sessionId: session.id });
+  });
+
+  describe('when the session is cancelled meanwhile', () => {
+    /** Chooses a session that the server refuses in each request whose `dryRun` is `refusedDryRun`. */
+    async function chooseCancelledSession(refusedDryRun) {
+      const api = createImportApi({}, { sessions: [buildSession({ title: 'Labor leaders' })] });
+      api.respondWith('createImport', () => {
+        const { sessionId, dryRun } = getLastForm(api);
+        if (sessionId && dryRun === refusedDryRun) throw new FakeApiError(409, 'session_cancelled');
+        return buildBatch();
+      });
+      const { user, pressButton } = await chooseFile(api);
+      await pressButton('Continue');
+      await pressButton(/No session/);
+      await user.press(screen.getByRole('radio', { name: /Labor leaders/ }));
+      return { api, pressButton };
+    }
+
+    it('imports without the session that the dry run refused', async () => {
+      const { api, pressButton } = await chooseCancelledSession('true');
+
+      await pressButton('Import 1 row');
+
+      expect(getLastForm(api).dryRun).toBe('false');
+      expect(getLastForm(api)).not.toHaveProperty('sessionId');
+    });
+
+    it('returns to the review with a notice if the import is refused', async () => {
+      const { pressButton } = await chooseCancelledSession('false');
+
+      await pressButton('Import 1 row');
+
+      expect(await screen.findByText('That session is no longer available')).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeEnabled();
+    });
   });
 
   it('blocks an import in which every row has an error', async () => {

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { pluralize } from '../../utils/numbers';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -41,9 +41,8 @@ function ReviewFooter({ file, importState }) {
 
 /** `importState` is the value of `useImport`. */
 export function ReviewStep({ file, importState, onBack }) {
-  const { preview, options, changeOptions } = importState;
-  // The header's button, Android's button and the iOS swipe all return to the columns.
-  usePreventRemove(true, onBack);
+  const { preview, options, changeOptions, isSessionUnavailable } = importState;
+  useBackInterceptor(true, onBack);
 
   return (
     <Page
@@ -53,6 +52,13 @@ export function ReviewStep({ file, importState, onBack }) {
     >
       <ImportCounts batch={preview} />
       <SectionHeading title="Add the calls to" />
+      {isSessionUnavailable && (
+        <Notice
+          tone="warning"
+          title="That session is no longer available"
+          message="Choose another one, or import the calls without a session."
+        />
+      )}
       <TargetSessionField
         sessionId={options.sessionId}
         onChange={(sessionId) => changeOptions({ sessionId })}
