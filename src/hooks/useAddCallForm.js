@@ -16,6 +16,7 @@ import { parseAmount } from '../utils/money';
 import { getFullName } from '../utils/names';
 import { parsePhone } from '../utils/phones';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useFormDraft } from './useFormDraft';
 import { useStartCalling } from './useStartCalling';
 
 const DISCARD_PROMPT = { title: 'Discard this call?', message: "It hasn't been added yet." };
@@ -44,6 +45,10 @@ function getDefaultValues({ sessionId = null, contact = null, search = '' }) {
     prepNotes: '',
     sessionId: sessionId === NO_SESSION_ID ? null : sessionId,
   };
+}
+
+function getDraftKey(campaignId, { sessionId, contact, search }) {
+  return ['add-call', campaignId, sessionId, contact?.id, search].join(':');
 }
 
 function buildCallInput(values, country) {
@@ -77,6 +82,7 @@ export function useAddCallForm(routeParams) {
   const [callId] = useState(randomUUID);
   const [conflict, setConflict] = useState(null);
   const form = useForm({ defaultValues: getDefaultValues(routeParams) });
+  useFormDraft(form, getDraftKey(campaign.id, routeParams));
 
   const saveMutation = useMutation({
     mutationFn: ({ values, isDuplicatePhoneAllowed }) =>

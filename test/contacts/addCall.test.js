@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCall, buildSession } from '../../dev/records.fake';
-import { createApi, renderApp } from '../support/renderApp';
+import { advanceTime, createApi, renderApp } from '../support/renderApp';
 
 const VALID_FIELDS = { 'First name': 'Priya', 'Last name': 'Raman', Phone: '(312) 555-0142' };
 
@@ -36,6 +36,29 @@ it("returns to Home with the call in its session's list", async () => {
 
   expect(await screen.findByRole('button', { name: 'Start call time' })).toBeOnTheScreen();
   expect(screen.getByText('Priya Raman')).toBeOnTheScreen();
+});
+
+it('restores the typed input after a 401', async () => {
+  const { api, user } = await fillForm(VALID_FIELDS);
+  api.fail('createCall', 401, 'unauthenticated');
+  await user.press(getButton('Add call'));
+  await user.paste(await screen.findByLabelText('Password'), 'correct horse');
+  await user.press(getButton('Sign in'));
+  await advanceTime(100);
+
+  await user.press(await screen.findByRole('button', { name: 'Add a call' }));
+
+  expect(screen.getByLabelText('First name')).toHaveDisplayValue('Priya');
+});
+
+it('does not restore discarded input', async () => {
+  const { user } = await fillForm(VALID_FIELDS);
+  await user.press(getButton('Close'));
+  await user.press(getButton('Discard'));
+
+  await user.press(await screen.findByRole('button', { name: 'Add a call' }));
+
+  expect(screen.getByLabelText('First name')).toHaveDisplayValue('');
 });
 
 it('starts a session with the call on Call now', async () => {
