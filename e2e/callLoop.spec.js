@@ -94,7 +94,8 @@ test('a pledge saved offline counts once after a kill and a lost response', asyn
   let uploadCount = 0;
   await page.route(`${API_URL}/**`, async (route) => {
     if (isOffline) return route.abort();
-    if (route.request().method() !== 'PUT') return route.continue();
+    const isResultUpload = route.request().method() === 'PUT' && route.request().url().endsWith('/result');
+    if (!isResultUpload) return route.continue();
     const response = await route.fetch();
     uploadCount += 1;
     return uploadCount === 1 ? route.abort() : route.fulfill({ response });

@@ -2,6 +2,7 @@ import { create, isCancel } from 'axios';
 import { setServerReachable } from '../stores/connectionStore';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const EMPTY_BODY_STATUSES = [202, 204];
 
 /** A failed request. `status` is null and `code` is `network_error` or `timeout` if no response arrived. */
 export class RequestError extends Error {
@@ -33,6 +34,12 @@ function convertTransportError(error) {
   return new RequestError({ code: 'network_error', message: error.message });
 }
 
+/** A proxy or a Wi-Fi login page answers with its own body, which must not count as an accepted or refused write. */
+function isApiResponse(status, data) {
+  if (status >= 300) return Boolean(data?.error?.code);
+  return typeof data === 'object' || (data === '' && EMPTY_BODY_STATUSES.includes(status));
+}
+
 /** Sends a request with the axios `options` and returns the response body. Throws `RequestError`. */
 export async function sendRequest(method, url, options = {}) {
   const token = authentication.getToken();
@@ -43,10 +50,9 @@ export async function sendRequest(method, url, options = {}) {
       throw convertTransportError(error);
     });
 
-  // A proxy or a Wi-Fi login page answers with its own body. That must not count as an accepted or refused write.
-  const isApiResponse = status < 300 ? data === '' || typeof data === 'object' : Boolean(data?.error?.code);
-  setServerReachable(isApiResponse);
-  if (!isApiResponse)
+  const isFromApi = isApiResponse(status, data);
+  setServerReachable(isFromApi);
+  if (!isFromApi)
     throw new RequestError({ code: 'network_error', message: `status ${status} is not from the API` });
   if (status < 300) return data;
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export const useConnectionStore = create(() => ({ isDeviceConnected: true, isServerReachable: true }));
 
-export const selectIsOnline = (state) => state.isDeviceConnected && state.isServerReachable;
+const selectIsOnline = (state) => state.isDeviceConnected && state.isServerReachable;
 
 export function useIsOnline() {
   return useConnectionStore(selectIsOnline);

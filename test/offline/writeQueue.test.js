@@ -76,19 +76,18 @@ it.each([
   expect(api.records.attempts).toHaveLength(1);
 });
 
-it.each([200, 403])('keeps a write when a Wi-Fi login page answers with status %d', async (status) => {
+it.each([
+  [200, '<html>Sign in to Wi-Fi</html>'],
+  [403, '<html>Sign in to Wi-Fi</html>'],
+  [200, ''],
+])('keeps a write when a Wi-Fi login page answers with status %d and body "%s"', async (status, data) => {
   const { calls } = await setUpQueue();
-  const httpAdapter = async (config) => ({
-    status,
-    data: '<html>Sign in to Wi-Fi</html>',
-    headers: {},
-    config,
-  });
+  const httpAdapter = async (config) => ({ status, data, headers: {}, config });
   const { writeQueue, getWrites } = await startWorkspace({
     transport: { apiUrl: 'http://api.invalid', httpAdapter },
   });
 
-  await writeQueue.enqueue([buildResultWrite(calls[0])]);
+  await writeQueue.enqueue([buildWrite('markDoNotCall', calls[0])]);
   await advanceTime(0);
 
   expect(getWrites()).toMatchObject([{ refusal: null }]);
