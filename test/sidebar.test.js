@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 import { createApi, renderApp } from './support/renderApp';
 
 async function openSidebar(role) {
@@ -22,4 +23,10 @@ it('hides Import from a principal', async () => {
 
   expect(screen.getByRole('button', { name: 'Schedule' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Import a CSV' })).toBeNull();
+});
+
+it('makes the status bar light over the open sidebar', async () => {
+  await openSidebar('staff');
+
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1).props.style).toBe('light');
 });

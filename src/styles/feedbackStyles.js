@@ -65,7 +65,7 @@ export const useFeedbackStyles = createThemedStyles(({ colors }) => ({
 
   sheetOverlay: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
-    maxHeight: '88%',
+    maxHeight: '94%',
     borderTopLeftRadius: RADIUS.gradientCard,
     borderTopRightRadius: RADIUS.gradientCard,
     borderTopWidth: 1,

@@ -23,7 +23,7 @@ export function BottomSheet({ title, isScrollable = true, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.sheetOverlay}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.sheetOverlay, { paddingTop: insets.top }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]} onAccessibilityEscape={onClose}>
           <View style={styles.sheetHeader}>

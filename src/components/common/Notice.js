@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFeedbackStyles } from '../../styles/feedbackStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,6 +18,8 @@ const TONE_ICONS = {
 export function Notice({ tone = 'accent', icon, title, message, action }) {
   const { colors } = useTheme();
   const styles = useFeedbackStyles();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={tone} />
@@ -27,7 +30,7 @@ export function Notice({ tone = 'accent', icon, title, message, action }) {
           </AppText>
         )}
         {message && (
-          <AppText variant="secondary" role={tone === 'danger' ? 'alert' : undefined}>
+          <AppText variant="secondary" role={isAlert ? 'alert' : undefined}>
             {message}
           </AppText>
         )}

@@ -9,6 +9,7 @@ export function ProgressBar({ label, fraction, tone = 'success' }) {
   const percentage = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -44,7 +44,7 @@ function LoadingState({ onRetry }) {
   if (isTimedOut) return <ErrorState error={{ code: 'timeout' }} onRetry={handleRetry} />;
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel="Loading" size="large" color={colors.accent} />
     </View>
   );
 }

@@ -21,7 +21,8 @@ export function SwitchRow({ icon, label, hint, value, onChange }) {
         )}
       </View>
       <Switch
-        aria-label={label}
+        // Switch does not translate aria-* props for iOS and Android.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.textSecondary, true: colors.primary }}

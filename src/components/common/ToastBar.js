@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useFeedbackStore } from '../../stores/feedbackStore';
 import { useFeedbackStyles } from '../../styles/feedbackStyles';
 import { AppText } from './AppText';
@@ -10,9 +12,10 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 const TONE_ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
 
-/** Shows the toast of `showToast`, `bottomOffset` points above the bottom of its parent. */
+/** Shows the toast of `showToast`, `bottomOffset` points above the bottom of its parent or the keyboard. */
 export function ToastBar({ bottomOffset }) {
   const styles = useFeedbackStyles();
+  const insets = useSafeAreaInsets();
   const toast = useFeedbackStore((state) => state.toast);
 
   useEffect(() => {
@@ -34,7 +37,8 @@ export function ToastBar({ bottomOffset }) {
   }
 
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
       role="status"
       style={[styles.toast, tone === 'danger' && styles.dangerToast, { bottom: bottomOffset }]}
     >
@@ -49,6 +53,6 @@ export function ToastBar({ bottomOffset }) {
           </AppText>
         </Touchable>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }

@@ -1,4 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
+import { StatusBar } from 'expo-status-bar';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCampaign } from '../../contexts/CampaignContext';
@@ -66,6 +67,7 @@ export function Sidebar({ navigation, state }) {
         { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg },
       ]}
     >
+      {isOpen && <StatusBar style="light" />}
       <CampaignButton campaign={campaign} onPress={() => openPage('CampaignPicker')} />
       <SidebarItem icon="grid" label="Home" {...linkTo('Home')} />
       <SidebarItem icon="calendar" label="Schedule" {...linkTo('Schedule')} />
