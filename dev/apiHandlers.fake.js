@@ -1,4 +1,4 @@
-import { buildAttempt, buildCall, buildSession } from './records.fake';
+import { buildAttempt, buildCall, buildListener, buildSession } from './records.fake';
 
 const createPage = (items) => ({ items, nextCursor: null });
 const findById = (items, id) => items.find((item) => item.id === id);
@@ -24,6 +24,8 @@ export function createDefaultHandlers(records) {
   }
 
   function listCalls({ query: { sessionId, contactIds } }) {
+    if (sessionId === 'inbox')
+      return createPage(records.calls.filter((call) => !call.sessionId && call.source === 'extension'));
     const isSelected = (call) =>
       contactIds ? contactIds.includes(call.contactId) : (call.sessionId ?? 'none') === sessionId;
     return createPage(records.calls.filter(isSelected));
@@ -31,7 +33,8 @@ export function createDefaultHandlers(records) {
 
   return {
     getHealth: () => ({ status: 'ok' }),
-    getCapabilities: () => records.capabilities,
+    getCapabilities: () => ({ voicemailUnavailableReason: null, ...records.capabilities }),
+    listVoicemails: () => ({ items: records.voicemails, nextCursor: null }),
 
     signUp: () => undefined,
     requestPasswordReset: () => undefined,
@@ -88,6 +91,8 @@ export function createDefaultHandlers(records) {
       for (const callId of body.callIds) findById(records.calls, callId).sessionId = body.sessionId;
     },
 
+    listPairedBrowsers: () => ({ items: records.pairedBrowsers }),
+
     listContacts: () => createPage(listContacts()),
     getContact: ({ id }) => findContact(id),
     updateContact({ id, body }) {
@@ -97,8 +102,10 @@ export function createDefaultHandlers(records) {
     markDoNotCall({ id }) {
       findContact(id).doNotCall = true;
     },
-    listContactAttempts: ({ id }) =>
-      createPage(records.attempts.filter((attempt) => attempt.contactId === id && attempt.outcome)),
+    listContactAttempts({ id, query: { includeUnsaved } }) {
+      const isListed = ({ outcome, notes }) => outcome || (includeUnsaved && notes);
+      return createPage(records.attempts.filter((attempt) => attempt.contactId === id && isListed(attempt)));
+    },
 
     dialCall: ({ id, body: { attemptId, channel = 'app', e164 = null } }) => ({
       attempt: upsertAttempt(attemptId, id, { channel, e164, state: 'connecting', endedAt: null }),
@@ -112,9 +119,30 @@ export function createDefaultHandlers(records) {
         endedAt: new Date().toISOString(),
       }),
     discardAttempt: () => undefined,
+    sendDigits: () => undefined,
+    setCallerMuted: ({ id, body }) => upsertAttempt(id, null, { isCallerMuted: body.isMuted }),
+    uploadNotes({ id, body: { text } }) {
+      const attempt = findById(records.attempts, id);
+      Object.assign(attempt, { notes: text, notesVersion: attempt.notesVersion + 1 });
+      const { id: authorId, displayName: authorName } = records.user;
+      return { attemptId: id, text, notesVersion: attempt.notesVersion, authorId, authorName };
+    },
     saveResult: ({ id, body: { revision = 1, ...result } }) => ({
       attempt: upsertAttempt(id, result.callId, { ...result, revision }),
       call: findById(records.calls, result.callId),
     }),
+
+    joinConference({ id }) {
+      const attempt = findById(records.attempts, id);
+      attempt.listeners = [buildListener(records.user)];
+      return { attempt, audio: attempt.channel === 'device' ? null : { conferenceId: id } };
+    },
+    leaveConference: () => undefined,
+
+    getUserPhone: () => records.userPhone,
+    getLine: () => records.line,
+    closeLine() {
+      records.line.isOpen = false;
+    },
   };
 }

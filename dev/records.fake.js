@@ -132,8 +132,14 @@ export function buildAttempt(call, fields) {
     isCallerMuted: false,
     listenerIds: [],
     listeners: [],
+    voicemailId: null,
+    voicemailDrop: null,
     ...fields,
   };
+}
+
+export function buildListener({ id = randomUUID(), displayName, isDisclosureRequired = false }) {
+  return { userId: id, displayName, disclosedAt: null, isDisclosureRequired };
 }
 
 /** Returns the content of a fake API in which `USER` has `role` in one campaign. `home` is merged by section. */
@@ -143,14 +149,18 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
   return {
     user: USER,
     capabilities: { hasTelephony: true },
+    voicemails: [],
     campaigns: [buildCampaign({ role })],
     members: [{ userId: USER.id, displayName: USER.displayName, role }],
     receivedInvitations: [],
+    pairedBrowsers: [],
     notificationSettings: {
       isReminderEnabled: true,
       isReminderEmailEnabled: true,
       isCalendarEmailEnabled: true,
     },
+    userPhone: { e164: null },
+    line: { isOpen: false },
     sessions: [],
     calls: [],
     attempts: [],
@@ -161,7 +171,9 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
       ...home,
       principal: role === 'staff' ? null : { nextSessionId, queueCount: 0, ...totals, ...home.principal },
       staff:
-        role === 'principal' ? null : { liveCalls: [], unassignedCallCount: 0, ...totals, ...home.staff },
+        role === 'principal'
+          ? null
+          : { liveCalls: [], unassignedCallCount: 0, inboxCallCount: 0, ...totals, ...home.staff },
     },
     ...fields,
   };

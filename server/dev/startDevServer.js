@@ -81,6 +81,7 @@ export async function startDevServer({
     );
 
     const url = `http://${host === ALL_INTERFACES_HOST ? LOOPBACK_HOST : host}:${server.port}`;
+    config.voicemailBaseUrl = url;
     return { url, port: server.port, stop, context, emails, ...adapters };
   } catch (error) {
     await stop();

@@ -38,6 +38,20 @@ export const END_REASONS = [
   'dropped',
 ];
 
+export const VOICEMAIL_DROP_STATES = [
+  'requested',
+  'playing',
+  'played',
+  'interrupted',
+  'cancelled',
+  'refused',
+  'failed',
+];
+
+export const TEXT_STATUSES = ['queued', 'sent', 'delivered', 'failed'];
+export const TEXT_FAILURE_REASONS = ['rejected', 'opted_out', 'sender_changed', 'expired', 'unconfirmed'];
+export const TEMPLATE_PURPOSES = ['general', 'thanks', 'missed_call'];
+
 /** Published as `info.x-limits` in the OpenAPI document, from which the app's copy is generated. */
 export const LIMITS = {
   maxAmountCents: 10_000_000,
@@ -52,6 +66,10 @@ export const LIMITS = {
   maxContactIdCount: 50,
   maxImportRowCount: 5000,
   maxImportByteCount: 5 * 1024 * 1024,
+  minVoicemailDurationSec: 1,
+  maxVoicemailDurationSec: 60,
+  maxVoicemailByteCount: 12 * 1024 * 1024,
+  maxVoicemailCount: 30,
   maxJsonByteCount: 512 * 1024,
   maxNameLength: 100,
   maxDetailLength: 200,
@@ -59,4 +77,7 @@ export const LIMITS = {
   maxNotesLength: 10_000,
   maxPhoneCount: 12,
   maxPhoneLabelLength: 40,
+  maxSegmentCount: 10,
+  maxTextLength: 2000,
+  maxTemplateCount: 30,
 };

@@ -14,12 +14,15 @@ import { normalizePhones } from '../../src/modules/contacts/service.js';
 import { createAttemptRows } from './attemptRows.js';
 import { listDemoDonors } from './callLists.js';
 import { formatEmail, formatGivingHistory } from './donors.js';
+import { insertInboxCalls } from './insertInboxCalls.js';
 import { createSessionRows } from './sessionRows.js';
+import { getConsentColumns, insertVoicemail } from './voicemail.js';
 
 const DONORS = listDemoDonors();
 const ATTEMPT_WITHOUT_RESULT = { outcome: null, pledgeId: null, callbackAt: null };
 
-function createContactRows({ campaign, now }) {
+function createContactRows(seed) {
+  const { campaign, now } = seed;
   const currentYear = getYear(now, { in: tz(campaign.timeZone) });
   return DONORS.map((donor, donorIndex) => {
     const { firstName, lastName, employer, occupation, city, state, timeZone } = donor;
@@ -37,7 +40,7 @@ function createContactRows({ campaign, now }) {
       phones: normalizePhones(donor.phones, campaign.country),
       historyText: formatGivingHistory(donor, donorIndex, currentYear),
     };
-    return { ...contact, ...getIndexedColumns(contact) };
+    return { ...contact, ...getIndexedColumns(contact), ...getConsentColumns(seed, donor, donorIndex) };
   });
 }
 
@@ -84,7 +87,9 @@ export async function insertCallHistory(transaction, { campaign, principalId, cl
   await transaction.insert(sessions).values([...sessionsByKey.values()].map(({ row }) => row));
   await transaction.insert(contacts).values(contactRows);
   await transaction.insert(calls).values(callRows);
+  await insertInboxCalls(transaction, campaign);
   await transaction.insert(attempts).values(attemptRows);
+  await insertVoicemail(transaction, seed);
 
   const context = { campaign, adapters: { clock } };
   for (const saved of attemptRows) {

@@ -38,16 +38,34 @@ function describeRequest({ path, query, body, form }) {
   return request;
 }
 
+function describeSuccess({ response, fileType }) {
+  if (response) return describeJson('Success', response);
+  if (!fileType) return { description: 'Success' };
+  return {
+    description: 'Success',
+    content: { [fileType]: { schema: { type: 'string', format: 'binary' } } },
+  };
+}
+
+function sendFile(honoContext, { content, contentType }) {
+  return honoContext.body(content, 200, {
+    'content-type': contentType,
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  });
+}
+
 /**
  * Adds a route to `app` and to its OpenAPI document.
  *
  * - `route.access` is required; see `createAccessMiddleware`.
  * - `route.query`, `route.body` (JSON) and `route.form` (multipart) are zod schemas. Path parameters are UUIDs.
  * - `route.handle(context, { params, query, body })` returns the value of `route.response`, if there is one.
+ * - With `route.fileType`, a media type, it returns `{ content, contentType }` instead.
  */
 export function registerRoute(app, route) {
   const { operationId, method, path, summary, access, response } = route;
-  const status = route.status ?? (response ? 200 : 204);
+  const status = route.status ?? (response || route.fileType ? 200 : 204);
   const middleware = [createAccessMiddleware(access)];
   if (route.body || route.form) {
     middleware.unshift(createBodyLimitMiddleware(route));
@@ -63,7 +81,7 @@ export function registerRoute(app, route) {
     security: access === 'public' ? [] : [{ authToken: [] }],
     request: describeRequest(route),
     responses: {
-      [status]: response ? describeJson('Success', response) : { description: 'Success' },
+      [status]: describeSuccess(route),
       default: describeJson('Error', ErrorSchema),
     },
   };
@@ -75,6 +93,7 @@ export function registerRoute(app, route) {
       query: req.valid('query'),
       body: req.valid(route.form ? 'form' : 'json'),
     });
+    if (route.fileType) return sendFile(honoContext, result);
     return response ? honoContext.json(result, status) : honoContext.body(null, status);
   });
 }

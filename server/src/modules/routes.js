@@ -4,6 +4,7 @@ import { callRoutes } from './calls/routes.js';
 import { campaignRoutes } from './campaigns/routes.js';
 import { conferenceRoutes } from './conferences/routes.js';
 import { contactRoutes } from './contacts/routes.js';
+import { extensionRoutes } from './extension/routes.js';
 import { homeRoutes } from './home/routes.js';
 import { importRoutes } from './imports/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
@@ -12,6 +13,7 @@ import { noteRoutes } from './notes/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
 import { systemRoutes } from './system/routes.js';
 import { teamRoutes } from './team/routes.js';
+import { voicemailRoutes } from './voicemails/routes.js';
 
 export const routes = [
   ...systemRoutes,
@@ -28,4 +30,6 @@ export const routes = [
   ...noteRoutes,
   ...lineRoutes,
   ...importRoutes,
+  ...extensionRoutes,
+  ...voicemailRoutes,
 ];

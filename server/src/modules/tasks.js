@@ -5,6 +5,7 @@ import { closeIdleLine } from './lines/line.js';
 import { publishSavedNotes } from './notes/service.js';
 import { sendInvitation } from './team/tasks.js';
 import { sendCalendarEntry, sendReminder } from './reminders/tasks.js';
+import { saveDetachedResult } from './voicemails/detach.js';
 
 /** The job queue's tasks by name. The names are stored with pending jobs, so a rename needs a migration. */
 export const tasks = {
@@ -17,6 +18,7 @@ export const tasks = {
   sendInvitation,
   expireAttempt,
   queueDueCallbacks,
+  saveDetachedResult,
   sendReminder,
   sendCalendarEntry,
 };

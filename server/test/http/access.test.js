@@ -12,6 +12,7 @@ import {
   putResult,
   saveResult,
 } from '../support/factories.js';
+import { pairBrowser } from '../support/extension.js';
 import { createHttpClient } from '../support/httpClient.js';
 import { assignCalls, getCall, listAttempts, listCalls } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -19,7 +20,9 @@ import { setUpTestServer } from '../support/testServer.js';
 const server = setUpTestServer();
 
 const protectedRoutes = routes.filter(({ access }) => access !== 'public');
-const campaignRoutes = protectedRoutes.filter(({ access }) => access !== 'user');
+const campaignRoutes = protectedRoutes.filter(({ access }) => access.resource);
+const extensionRoutes = routes.filter(({ access }) => access === 'extension');
+const userRoutes = protectedRoutes.filter(({ access }) => access !== 'extension');
 const recordRoutes = campaignRoutes.filter(({ access }) => access.resource !== 'campaign');
 const forbiddenCases = campaignRoutes.flatMap((route) =>
   ROLES.filter((role) => !route.access.roles.includes(role)).map((role) => ({ ...route, role })),
@@ -39,6 +42,7 @@ beforeAll(async () => {
     .values({ campaignId: list.campaign.id, userId: invitedUser.id, role: 'staff', status: 'invited' });
   users = {
     invitedUser,
+    browser: await pairBrowser(server, list.owner),
     otherOwner: (await createTeam(server)).owner,
     otherPrincipal: (await createOtherPrincipal(server, list.campaign)).otherPrincipal,
   };
@@ -53,9 +57,13 @@ async function getStatus(client, { method, path, access }) {
   return (await client[method](url, body)).status;
 }
 
-it('has no public route outside authentication and status', () => {
+it('has no public route outside authentication, status and the token-protected playback', () => {
   const publicPaths = routes.filter(({ access }) => access === 'public').map(({ path }) => path);
-  expect(publicPaths.filter((path) => !path.startsWith('/auth/'))).toEqual(['/health', '/capabilities']);
+  expect(publicPaths.filter((path) => !path.startsWith('/auth/'))).toEqual([
+    '/health',
+    '/capabilities',
+    '/playbacks/{token}/voicemail.wav',
+  ]);
 });
 
 describe('every route', () => {
@@ -65,6 +73,14 @@ describe('every route', () => {
 
   it.each(protectedRoutes)('$operationId answers 401 for an unknown token', async (route) => {
     expect(await getStatus(createHttpClient(server.url, 'unknown'), route)).toBe(401);
+  });
+
+  it.each(userRoutes)('$operationId answers 401 for an extension token', async (route) => {
+    expect(await getStatus(users.browser, route)).toBe(401);
+  });
+
+  it.each(extensionRoutes)("$operationId answers 401 for a user's token", async (route) => {
+    expect(await getStatus(target.owner, route)).toBe(401);
   });
 
   it.each(campaignRoutes)("$operationId answers 404 to another campaign's owner", async (route) => {

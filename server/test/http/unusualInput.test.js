@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../src/modules/routes.js';
 import { PASSWORD } from '../support/accounts.js';
+import { pairBrowser } from '../support/extension.js';
 import { createCallList, createTeam, generatePhoneNumber } from '../support/factories.js';
 import { createLiveCall } from '../support/liveCalls.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -63,6 +64,7 @@ function createValidFields({ call, session, staff, attempt }) {
     pledgeCents: 5000,
     digits: '1',
     isMuted: true,
+    hasConsent: true,
     token: 'device-token',
     platform: 'ios',
   };
@@ -78,13 +80,16 @@ function buildPath({ path, operationId }, { campaign, call, session, attempt, st
     attempts: operationId === 'saveResult' ? randomUUID() : attempt.id,
     conferences: attempt.id,
   };
-  return path.replace('{id}', idsByResource[path.split('/')[1]]).replace('{userId}', staff.id);
+  return path
+    .replace('{id}', idsByResource[path.split('/')[1]])
+    .replace('{userId}', staff.id)
+    .replace('{voicemailId}', randomUUID());
 }
 
 function sendRequest(route, list, fieldName, value) {
   const path = buildPath(route, list);
   if (route.query) return list.owner.get(`${path}?${new URLSearchParams({ [fieldName]: value })}`);
-  return list.owner[route.method](path, { ...createValidFields(list), [fieldName]: value });
+  return (list.browser ?? list.owner)[route.method](path, { ...createValidFields(list), [fieldName]: value });
 }
 
 const cases = routes.flatMap((route) =>
@@ -109,6 +114,7 @@ it.each([
 describe('unusual input', () => {
   it.each(cases)('causes no server error in $route.operationId $fieldName', async ({ route, fieldName }) => {
     const list = await createLiveCall(server);
+    if (route.access === 'extension') list.browser = await pairBrowser(server, list.owner);
     const { call, session, principal } = await createCallList(server);
     const foreignIds = [call.id, call.contactId, session.id, principal.id];
     const failedValues = [];

@@ -70,6 +70,7 @@ export function setUpTestServer({ config, adapters: adapterOverrides } = {}) {
     const { app, context } = createApp({ config: { ...TEST_CONFIG, ...config }, database, adapters, logger });
     const { port, stop } = await startServer({ app, context }, { isWorkerEnabled: false });
     const url = `http://127.0.0.1:${port}`;
+    context.config.voicemailBaseUrl ??= url;
 
     Object.assign(server, adapters, {
       url,

@@ -1104,6 +1104,263 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/campaigns/{id}/pairing-codes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create a single-use code for the browser extension. It replaces the user's previous code */
+        post: operations["createPairingCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/browsers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the paired browsers, latest first */
+        get: operations["listPairedBrowsers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/browsers/{browserId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Revoke a paired browser's token */
+        delete: operations["revokeBrowser"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/pair-browser": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a pairing code for an extension token */
+        post: operations["pairBrowser"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/extension/pairing": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Revoke the extension token of this request */
+        delete: operations["unpairBrowser"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/extension/profile-checks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report whether a profile can be added. Returns no contact data */
+        post: operations["checkProfile"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/extension/calls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add a call to the inbox. 409: `do_not_call`, or `already_listed` with `details.listedIn` */
+        post: operations["addInboxCall"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/voicemails": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List all of a campaign's recordings, latest first */
+        get: operations["listVoicemails"];
+        put?: never;
+        /** Upload a recording. Refusals: 413 `body_too_large`; 422 `not_audio`, `voicemail_too_short`, `voicemail_too_long`; 409 `voicemail_limit` */
+        post: operations["createVoicemail"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/voicemails/{voicemailId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete a recording */
+        delete: operations["deleteVoicemail"];
+        options?: never;
+        head?: never;
+        /** Rename a recording, make it the default, or confirm its identification */
+        patch: operations["updateVoicemail"];
+        trace?: never;
+    };
+    "/campaigns/{id}/voicemails/{voicemailId}/audio": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a recording as it was uploaded */
+        get: operations["getVoicemailAudio"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/playbacks/{token}/voicemail.wav": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** For the media server: the recording of a drop that is playing. `token` is valid for 60 seconds */
+        get: operations["getPlaybackAudio"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/contacts/{id}/voicemail-consent": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Record or withdraw a contact's consent to recorded messages */
+        put: operations["setVoicemailConsent"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calls/{id}/voicemail-drop": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Request a drop on a live attempt, or dial with it requested. 409 codes, in the order of the checks: `voicemail_unavailable`, `call_ended`, `voicemail_already_played`, `do_not_call`, `outside_voicemail_hours`, `voicemail_missing`, `voicemail_too_long`, `identification_unconfirmed`, `consent_missing`, `machine_not_detected`, `beep_not_detected`, `speech_detected`, `beep_expired`. Also `voicemail_unplayable` and those of a dial */
+        post: operations["requestVoicemailDrop"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts/{id}/voicemail-drop": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Withdraw a drop that waits for the beep. Caller only */
+        delete: operations["cancelVoicemailDrop"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts/{id}/detach": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Leave a call with an active drop; the server saves its result. Caller only. 409 codes: `call_ended`, `voicemail_not_requested`, `machine_not_detected` */
+        post: operations["detachCaller"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -1126,6 +1383,8 @@ export interface components {
         };
         Capabilities: {
             hasTelephony: boolean;
+            /** @enum {string|null} */
+            voicemailUnavailableReason: "no_telephony" | "no_base_url" | null;
         };
         SignUpInput: {
             displayName: string;
@@ -1304,6 +1563,8 @@ export interface components {
             staff: {
                 liveCalls: components["schemas"]["LiveCall"][];
                 unassignedCallCount: number;
+                /** @description Included in `unassignedCallCount` */
+                inboxCallCount: number;
                 pledgedTodayCents: number;
                 raisedTodayCents: number;
             } | null;
@@ -1368,6 +1629,9 @@ export interface components {
             listenerIds: string[];
             /** @description The current listeners. Empty once the call has ended */
             listeners: components["schemas"]["Listener"][];
+            /** Format: uuid */
+            voicemailId: string | null;
+            voicemailDrop: components["schemas"]["VoicemailDrop"] | null;
         };
         Listener: {
             /** Format: uuid */
@@ -1380,6 +1644,23 @@ export interface components {
             disclosedAt: string | null;
             /** @description The caller must be prompted to tell the contact */
             isDisclosureRequired: boolean;
+        };
+        VoicemailDrop: {
+            /** @enum {string} */
+            state: "requested" | "playing" | "played" | "interrupted" | "cancelled" | "refused" | "failed";
+            /** @description An error code of the drop request, `caller_spoke`, `caller_cancelled` or `playback_failed` */
+            reason: string | null;
+            /** @description The caller has left, and the server saves the result */
+            isDetached: boolean;
+            /** Format: date-time */
+            playbackStartedAt: string | null;
+            log: {
+                /** Format: date-time */
+                at: string;
+                /** @enum {string} */
+                decision: "requested" | "playing" | "played" | "interrupted" | "cancelled" | "refused" | "failed" | "detached";
+                reason: string | null;
+            }[];
         };
         LiveCall: {
             /** Format: uuid */
@@ -1956,6 +2237,143 @@ export interface components {
             conflictResolution?: "update" | "separate";
             /** @description JSON object that overrides `conflictResolution` by row number: `{"7":"separate"}` */
             rowResolutions?: string;
+        };
+        PairingCode: {
+            code: string;
+            expiresInSec: number;
+            /**
+             * Format: uuid
+             * @description The id of the browser that redeems this code
+             */
+            browserId: string;
+        };
+        PairedBrowserList: {
+            items: components["schemas"]["PairedBrowser"][];
+        };
+        PairedBrowser: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            userName: string;
+            /** Format: date-time */
+            pairedAt: string;
+            /** Format: date-time */
+            lastAddedAt: string | null;
+        };
+        Pairing: {
+            token: string;
+            campaignName: string;
+        };
+        PairingInput: {
+            code: string;
+            name: string;
+        };
+        ProfileStatus: {
+            campaignName: string;
+            /** @description The profile, the matching contact or the CRM has a number */
+            hasPhone: boolean;
+            /** @description The CRM has this id under the same name */
+            hasCrmDetails: boolean;
+            isDoNotCall: boolean;
+            /** @enum {string|null} */
+            listedIn: "inbox" | "session" | "unassigned" | null;
+        };
+        Profile: {
+            firstName: string;
+            lastName: string;
+            phones: components["schemas"]["PhoneInput"][];
+            externalRef?: {
+                /** @enum {string} */
+                system: "ngp8" | "ngp7";
+                externalId: string;
+            } | null;
+        };
+        InboxCallInput: {
+            firstName: string;
+            lastName: string;
+            phones: components["schemas"]["PhoneInput"][];
+            externalRef?: {
+                /** @enum {string} */
+                system: "ngp8" | "ngp7";
+                externalId: string;
+            } | null;
+            /** Format: email */
+            email?: string | null;
+            employer?: string | null;
+            askCents?: number | null;
+            prepNotes?: string;
+            /** @description Adds the call although one is open outside the inbox */
+            isRepeatAllowed?: boolean;
+        };
+        VoicemailPage: {
+            items: components["schemas"]["Voicemail"][];
+            nextCursor: string | null;
+        };
+        Voicemail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campaignId: string;
+            name: string;
+            /** @description Relative to the API's address. Needs the bearer token */
+            audioUrl: string;
+            contentType: string;
+            /** @description Measured by the server and rounded up */
+            durationSec: number;
+            isDefault: boolean;
+            /** @description The recording names the campaign first and gives a call-back number */
+            isIdentificationConfirmed: boolean;
+            creatorName: string | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        VoicemailInput: {
+            /**
+             * Format: uuid
+             * @description Makes the request idempotent
+             */
+            id?: string;
+            /** Format: binary */
+            file: string;
+            name: string;
+            /**
+             * @description The recording names the campaign first and gives a call-back number
+             * @default false
+             */
+            isIdentificationConfirmed: string;
+            /**
+             * @description A campaign's first recording is always the default
+             * @default false
+             */
+            isDefault: string;
+        };
+        VoicemailPatch: {
+            name?: string;
+            /** @enum {boolean} */
+            isDefault?: true;
+            isIdentificationConfirmed?: boolean;
+        };
+        VoicemailConsentInput: {
+            hasConsent: boolean;
+        };
+        VoicemailDropInput: {
+            /**
+             * Format: uuid
+             * @description The caller's live attempt, or the id of the attempt to dial
+             */
+            attemptId?: string;
+            /**
+             * Format: uuid
+             * @description Default: the campaign's default recording
+             */
+            voicemailId?: string;
+            /** @description Default: the contact's first number that is not flagged as wrong */
+            e164?: string;
+            /**
+             * @default app
+             * @enum {string}
+             */
+            channel: "app" | "phone";
         };
     };
     responses: never;
@@ -3567,8 +3985,8 @@ export interface operations {
             query?: {
                 limit?: number;
                 cursor?: string;
-                /** @description `none` selects the pending and skipped calls that are in no session */
-                sessionId?: string | "none";
+                /** @description `none` selects the pending and skipped calls that are in no session, and `inbox` those from the extension */
+                sessionId?: string | ("none" | "inbox");
                 /** @description Comma-separated contact ids */
                 contactIds?: string;
             };
@@ -4488,6 +4906,549 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ImportBatch"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createPairingCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PairingCode"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listPairedBrowsers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PairedBrowserList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    revokeBrowser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                browserId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    pairBrowser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PairingInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Pairing"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    unpairBrowser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    checkProfile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Profile"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProfileStatus"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    addInboxCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InboxCallInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listVoicemails: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VoicemailPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createVoicemail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["VoicemailInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Voicemail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    deleteVoicemail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                voicemailId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    updateVoicemail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                voicemailId: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VoicemailPatch"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Voicemail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getVoicemailAudio: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                voicemailId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "audio/*": string;
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getPlaybackAudio: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                token: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "audio/wav": string;
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    setVoicemailConsent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VoicemailConsentInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Contact"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    requestVoicemailDrop: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VoicemailDropInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Dial"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    cancelVoicemailDrop: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attempt"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    detachCaller: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attempt"];
                 };
             };
             /** @description Error */

@@ -11,18 +11,26 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { ATTEMPT_CHANNELS, ATTEMPT_STATES, END_REASONS, OUTCOMES } from '../../constants.js';
+import {
+  ATTEMPT_CHANNELS,
+  ATTEMPT_STATES,
+  END_REASONS,
+  OUTCOMES,
+  VOICEMAIL_DROP_STATES,
+} from '../../constants.js';
 import { defineId, defineOptionalId, defineParentId, defineTimestamp } from '../columns.js';
 import { users } from './accounts.js';
 import { calls } from './calls.js';
 import { campaigns } from './campaigns.js';
 import { contacts } from './contacts.js';
 import { sessions } from './sessions.js';
+import { voicemails } from './voicemails.js';
 
 export const attemptChannel = pgEnum('attempt_channel', ATTEMPT_CHANNELS);
 export const attemptState = pgEnum('attempt_state', ATTEMPT_STATES);
 export const attemptEndReason = pgEnum('attempt_end_reason', END_REASONS);
 export const attemptOutcome = pgEnum('attempt_outcome', OUTCOMES);
+export const voicemailDropState = pgEnum('voicemail_drop_state', VOICEMAIL_DROP_STATES);
 
 export const LIVE_CALLER_INDEX = 'attempts_live_caller_index';
 export const LIVE_PRINCIPAL_INDEX = 'attempts_live_principal_index';
@@ -62,6 +70,18 @@ export const attempts = pgTable(
     notes: text().notNull().default(''),
     notesVersion: integer().notNull().default(0),
     notesAuthorId: defineOptionalId(users),
+    voicemailId: defineOptionalId(voicemails),
+    voicemailState: voicemailDropState(),
+    voicemailReason: text(),
+    // [{ at, decision, reason }]
+    voicemailLog: jsonb().notNull().default([]),
+    // `ready`, or the `reason` of the adapter's `voicemailUnavailable` event.
+    voicemailDetection: text(),
+    voicemailDetectedAt: defineTimestamp(),
+    voicemailStartedAt: defineTimestamp(),
+    voicemailTokenHash: text(),
+    // The caller has left; the contact's leg stays up for the voicemail drop.
+    isDetached: boolean().notNull().default(false),
     // 0 until the first result is saved.
     revision: integer().notNull().default(0),
     // { [revision]: hash of the uploaded result }, which identifies a repeated upload.
@@ -78,12 +98,18 @@ export const attempts = pgTable(
     index('attempts_unfinished_index')
       .on(table.campaignId)
       .where(sql`outcome is null and not is_discarded`),
+    index()
+      .on(table.voicemailId)
+      .where(sql`voicemail_id is not null`),
+    index()
+      .on(table.voicemailTokenHash)
+      .where(sql`voicemail_state = 'playing'`),
     uniqueIndex(LIVE_CALLER_INDEX)
       .on(table.callerId)
-      .where(sql`ended_at is null`),
+      .where(sql`ended_at is null and not is_detached`),
     uniqueIndex(LIVE_PRINCIPAL_INDEX)
       .on(table.principalId)
-      .where(sql`ended_at is null`),
+      .where(sql`ended_at is null and not is_detached`),
     uniqueIndex(LIVE_CONTACT_INDEX)
       .on(table.contactId)
       .where(sql`ended_at is null`),

@@ -57,7 +57,7 @@ function checkTelephony({ adapters, campaign }) {
   }
 }
 
-function selectPhone({ phones }, e164) {
+export function selectPhone({ phones }, e164) {
   const phone = phones.find((candidate) => (e164 ? candidate.e164 === e164 : !candidate.isWrongNumber));
   if (!phone) throw createFieldError('e164', 'invalid', 'e164 must be one of the numbers of the contact');
   return phone;
@@ -89,7 +89,7 @@ async function insertAttempt(
   transaction,
   context,
   callId,
-  { attemptId, e164, channel, isOutsideHoursConfirmed },
+  { attemptId, e164, channel, isOutsideHoursConfirmed, dropColumns },
 ) {
   const call = await lockCall(transaction, callId);
   if (call.isDeleted) throw createNotFoundError('call', callId);
@@ -124,6 +124,7 @@ async function insertAttempt(
     state: isConnected ? 'connected' : 'connecting',
     startedAt: now,
     connectedAt: isConnected ? now : null,
+    ...dropColumns,
   });
   if (isConnected) await refreshCallStatus(transaction, callId);
   await enqueueJob(transaction, 'expireAttempt', { attemptId }, { delayMs: MAX_CALL_DURATION_MS });
@@ -140,7 +141,7 @@ async function convertConflict({ database, user }, { attemptId, callId }, error)
   const [ownAttempt] = await database
     .select({ attemptId: attempts.id })
     .from(attempts)
-    .where(and(eq(attempts.callerId, user.id), isNull(attempts.endedAt)));
+    .where(and(eq(attempts.callerId, user.id), isNull(attempts.endedAt), eq(attempts.isDetached, false)));
   if (ownAttempt) {
     return new ApiError(409, 'caller_busy', `attempt ${ownAttempt.attemptId} is still live`, {
       details: ownAttempt,
@@ -173,6 +174,7 @@ async function placeCall(context, attemptId, { phone: { e164, extension }, calle
   await database.update(attempts).set({ isPlacing: false }).where(eq(attempts.id, attemptId));
 }
 
+/** `input` is a `DialInput`. Its optional `dropColumns` request a voicemail drop on the new attempt. */
 export async function dialCall(context, callId, { attemptId = randomUUID(), ...input }) {
   const { adapters, database, user } = context;
   const isServerChannel = SERVER_CHANNELS.includes(input.channel);

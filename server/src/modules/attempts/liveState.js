@@ -7,6 +7,7 @@ import { refreshCallStatus } from '../calls/status.js';
 import { lockContact } from '../contacts/queries.js';
 import { scheduleIdleLineClose } from '../lines/line.js';
 import { publishAttemptChange, publishContactChange } from '../live/events.js';
+import { getEndedDropColumns } from '../voicemails/dropState.js';
 import { findAttempt } from './queries.js';
 
 const FAILURE_REASONS = ['invalid_number', 'error', 'dropped'];
@@ -23,6 +24,7 @@ function getEndedColumns(attempt, reason, now) {
     endReason: reason,
     endedAt: now,
     durationSec: hasMeasuredDuration ? Math.round((now - attempt.connectedAt) / 1000) : attempt.durationSec,
+    ...getEndedDropColumns(attempt, now),
   };
 }
 
@@ -36,7 +38,9 @@ function getChangedColumns(attempt, event, now) {
   return null;
 }
 
-async function enqueueEndJobs(transaction, { id: attemptId, channel, callerId, connectedAt, outcome }) {
+async function enqueueEndJobs(transaction, attempt) {
+  const { id: attemptId, channel, callerId, connectedAt, outcome, voicemailDrop } = attempt;
+  if (voicemailDrop?.isDetached) await enqueueJob(transaction, 'saveDetachedResult', { attemptId });
   if (connectedAt && !outcome) {
     await enqueueJob(transaction, 'discardUnfinishedAttempt', { attemptId }, { delayMs: RESULT_TIMEOUT_MS });
   }
@@ -47,7 +51,7 @@ async function enqueueEndJobs(transaction, { id: attemptId, channel, callerId, c
  * Calls `update(transaction, attempt)` under the contact's lock, publishes the change and returns the attempt.
  * Returns undefined if `attemptId` is unknown.
  */
-async function changeAttempt(context, attemptId, update) {
+export async function changeAttempt(context, attemptId, update) {
   const { contactId } = (await findAttempt(context.database, attemptId)) ?? {};
   if (!contactId) return undefined;
   const { contact, attempt, isCallChanged } = await runTransaction(context.database, async (transaction) => {

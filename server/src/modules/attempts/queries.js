@@ -21,6 +21,13 @@ const LISTENER_COLUMNS = `
      'isDisclosureRequired', disclosed_at is null and attempt.channel <> 'device'
    ) order by joined_at), '[]') from ${CURRENT_LISTENERS}) as listeners`;
 
+const VOICEMAIL_COLUMNS = `
+  attempt.voicemail_id as "voicemailId",
+  case when attempt.voicemail_state is not null then json_build_object(
+    'state', attempt.voicemail_state, 'reason', attempt.voicemail_reason, 'isDetached', attempt.is_detached,
+    'playbackStartedAt', attempt.voicemail_started_at, 'log', attempt.voicemail_log
+  ) end as "voicemailDrop"`;
+
 /** The API form of an `attempts` row aliased `attempt`. */
 export const ATTEMPT_COLUMNS = `
   attempt.id, attempt.campaign_id as "campaignId", attempt.call_id as "callId", attempt.contact_id as "contactId",
@@ -32,7 +39,7 @@ export const ATTEMPT_COLUMNS = `
   attempt.outcome, attempt.pledge_id as "pledgeId", attempt.pledge_cents as "pledgeCents",
   attempt.pledge_date as "pledgeDate", attempt.is_paid as "isPaid", attempt.callback_at as "callbackAt",
   attempt.notes, attempt.notes_version as "notesVersion", attempt.revision, attempt.id as "conferenceId",
-  attempt.is_caller_muted as "isCallerMuted", ${LISTENER_COLUMNS}`;
+  attempt.is_caller_muted as "isCallerMuted", ${LISTENER_COLUMNS}, ${VOICEMAIL_COLUMNS}`;
 
 export function findAttempt(executor, attemptId) {
   return queryRow(executor, `select ${ATTEMPT_COLUMNS} from attempts attempt where id = $1`, [attemptId]);

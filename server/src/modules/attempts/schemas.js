@@ -1,5 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { ATTEMPT_CHANNELS, ATTEMPT_STATES, END_REASONS, OUTCOMES } from '../../constants.js';
+import {
+  ATTEMPT_CHANNELS,
+  ATTEMPT_STATES,
+  END_REASONS,
+  OUTCOMES,
+  VOICEMAIL_DROP_STATES,
+} from '../../constants.js';
 import {
   AmountCentsSchema,
   createPageSchema,
@@ -26,6 +32,25 @@ const ListenerSchema = z
     isDisclosureRequired: z.boolean().describe('The caller must be prompted to tell the contact'),
   })
   .openapi('Listener');
+
+const VoicemailDropSchema = z
+  .object({
+    state: z.enum(VOICEMAIL_DROP_STATES),
+    reason: z
+      .string()
+      .nullable()
+      .describe('An error code of the drop request, `caller_spoke`, `caller_cancelled` or `playback_failed`'),
+    isDetached: z.boolean().describe('The caller has left, and the server saves the result'),
+    playbackStartedAt: TimestampSchema.nullable(),
+    log: z.array(
+      z.object({
+        at: TimestampSchema,
+        decision: z.enum([...VOICEMAIL_DROP_STATES, 'detached']),
+        reason: z.string().nullable(),
+      }),
+    ),
+  })
+  .openapi('VoicemailDrop');
 
 export const AttemptSchema = z
   .object({
@@ -59,6 +84,8 @@ export const AttemptSchema = z
     isCallerMuted: z.boolean().describe('Muted at the media server'),
     listenerIds: z.array(IdSchema).describe('Every user who listened'),
     listeners: z.array(ListenerSchema).describe('The current listeners. Empty once the call has ended'),
+    voicemailId: IdSchema.nullable(),
+    voicemailDrop: z.union([VoicemailDropSchema, z.null()]),
   })
   .openapi('Attempt');
 

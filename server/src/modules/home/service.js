@@ -1,5 +1,5 @@
 import { queryRow } from '../../db/database.js';
-import { IS_UNASSIGNED } from '../../db/schema/calls.js';
+import { IS_IN_INBOX, IS_UNASSIGNED } from '../../db/schema/calls.js';
 import { ATTEMPT_COLUMNS, CURRENT_LISTENERS } from '../attempts/queries.js';
 import { IS_CALLABLE } from '../calls/queries.js';
 
@@ -46,20 +46,21 @@ const LIVE_CALLS = `
   join calls call on call.id = attempt.call_id
   join contacts contact on contact.id = attempt.contact_id
   left join users caller on caller.id = attempt.caller_id
-  where attempt.campaign_id = $1 and attempt.ended_at is null
+  where attempt.campaign_id = $1 and attempt.ended_at is null and not attempt.is_detached
   order by attempt.started_at`;
 
 const STAFF_FIGURES = `
   select
     (select coalesce(json_agg(live_call), '[]') from (${LIVE_CALLS}) live_call) as "liveCalls",
     (select count(*) from calls where campaign_id = $1 and ${IS_UNASSIGNED}) as "unassignedCallCount",
+    (select count(*) from calls where campaign_id = $1 and ${IS_IN_INBOX}) as "inboxCallCount",
     ${selectTotals('true')}
   where viewer.role <> 'principal'`;
 
 const UNFINISHED_ATTEMPT = `
   select ${ATTEMPT_COLUMNS} from attempts attempt join calls call on call.id = attempt.call_id
   where attempt.campaign_id = $1 and attempt.caller_id = viewer.id and attempt.outcome is null and not attempt.is_discarded
-    and attempt.connected_at is not null and call.status = 'in_progress' and call.deleted_at is null
+    and not attempt.is_detached and attempt.connected_at is not null and call.status = 'in_progress' and call.deleted_at is null
   order by attempt.started_at desc limit 1`;
 
 // `offset 0` hides the values from the planner. It then reuses one plan; planning takes longer than the query.

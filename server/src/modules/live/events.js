@@ -9,6 +9,9 @@
  * - `{ type: 'notes.changed', campaignId, principalIds, attemptId, notesVersion, typingUserId? }`: each
  *   process loads the text and forwards that
  * - `{ type: 'line.changed', recipientId }`: for the sockets of that user
+ * - `{ type: 'voicemails.changed', campaignId }`
+ * - `{ type: 'voicemail.saved', recipientId, attemptId, contactName, outcome, reason }`: for a caller who detached
+ * - `{ type: 'texts.changed', campaignId, principalIds?, threadId? }`: a thread, or else the templates
  * - `{ type: 'campaign.changed', campaignId }`
  * - `{ type: 'reminder.due', recipientId, notification }`: goes to that user's sockets, in any campaign, and
  *   carries the notification's text

@@ -2,6 +2,7 @@ import { applyCallEvent } from '../attempts/liveState.js';
 import { reconcileAttempts } from '../attempts/recovery.js';
 import { revokeCallAccess } from '../conferences/revokeCallAccess.js';
 import { disconnectListener } from '../conferences/service.js';
+import { applyVoicemailEvent } from '../voicemails/playback.js';
 
 async function handleTelephonyEvent(context, event) {
   switch (event.type) {
@@ -11,6 +12,11 @@ async function handleTelephonyEvent(context, event) {
       return context.liveEvents.publish({ type: 'line.changed', recipientId: event.userId });
     case 'listenerLeft':
       return disconnectListener(context, event.attemptId, event.userId);
+    case 'voicemailReady':
+    case 'voicemailUnavailable':
+    case 'callerSpoke':
+    case 'playbackEnded':
+      return applyVoicemailEvent(context, event);
     default:
       return applyCallEvent(context, event);
   }

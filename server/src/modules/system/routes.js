@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { queryRow } from '../../db/database.js';
+import { getVoicemailUnavailableReason } from '../voicemails/conditions.js';
 
 export const systemRoutes = [
   {
@@ -17,7 +18,15 @@ export const systemRoutes = [
     method: 'get',
     path: '/capabilities',
     access: 'public',
-    response: z.object({ hasTelephony: z.boolean() }).openapi('Capabilities'),
-    handle: ({ adapters }) => ({ hasTelephony: Boolean(adapters.telephony) }),
+    response: z
+      .object({
+        hasTelephony: z.boolean(),
+        voicemailUnavailableReason: z.enum(['no_telephony', 'no_base_url']).nullable(),
+      })
+      .openapi('Capabilities'),
+    handle: (context) => ({
+      hasTelephony: Boolean(context.adapters.telephony),
+      voicemailUnavailableReason: getVoicemailUnavailableReason(context),
+    }),
   },
 ];

@@ -12,7 +12,7 @@ const MEMBERS_QUERY = `
     (select count(*) from sessions
      where campaign_id = $1 and principal_id = u.id and status in ('scheduled', 'active')) as "openSessionCount",
     (select count(*) from calls where campaign_id = $1 and principal_id = u.id and ${IS_CALL_OPEN}) as "openCallCount",
-    exists(select from attempts where campaign_id = $1 and caller_id = u.id and ended_at is null) as "isOnCall"
+    exists(select from attempts where campaign_id = $1 and caller_id = u.id and ended_at is null and not is_detached) as "isOnCall"
   from memberships m join users u on u.id = m.user_id
   where m.campaign_id = $1 and m.status = 'active'
   order by m.role, u.display_name, u.id`;
