@@ -7,7 +7,7 @@ const TOUCH_STEP_COUNT = 15;
 /** Returns the rows of the visible call list, or the row of the contact `name`. */
 export function getCallRows(page, name = '.+') {
   return page.getByRole('button', {
-    name: new RegExp(`^${name}, .*, (To call|In progress|Done|Voicemail|Skipped|Not reached)$`),
+    name: new RegExp(`^${name}, .*, (To call|In progress|Done|Voicemail|Skipped|Not reached|Do not call)$`),
   });
 }
 

@@ -2,8 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { refreshCampaign } from '../api/queryCache';
 import { assignCalls } from '../api/services/callsApi';
 import { useCampaign } from '../contexts/CampaignContext';
-import { showToast } from '../stores/feedbackStore';
-import { describeError } from '../utils/errorMessages';
+import { showErrorToast, showToast } from '../stores/feedbackStore';
 import { pluralize } from '../utils/numbers';
 import { useOpenSessions } from './useSessions';
 
@@ -22,6 +21,6 @@ export function useCallAssignment({ onAssigned }) {
       showToast({ tone: 'success', message: `Moved ${pluralize(callIds.length, 'call')} ${destination}` });
       onAssigned();
     },
-    onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+    onError: showErrorToast,
   });
 }

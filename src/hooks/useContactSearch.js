@@ -47,7 +47,7 @@ export function useContactSearch(search) {
   const isOnline = useIsOnline();
   const writes = useUnsentWrites();
   const debouncedSearch = useDebouncedValue(search);
-  const { data, error, refetch } = useQuery({
+  const { data, error } = useQuery({
     queryKey: queryKeys.contactSearch(campaignId, debouncedSearch),
     queryFn: ({ signal }) => searchContacts(campaignId, debouncedSearch, signal),
     select: selectResults,
@@ -59,5 +59,5 @@ export function useContactSearch(search) {
     const calls = previewCalls(getCachedCalls(queryClient, campaignId), {}, writes);
     return searchCachedCalls(calls, debouncedSearch);
   }, [isOnline, queryClient, campaignId, writes, debouncedSearch]);
-  return { data: cachedResults ?? data, error, refetch };
+  return { data: cachedResults ?? data, error };
 }

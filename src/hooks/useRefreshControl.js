@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 
 /** Returns the `refreshControl` of a scroll view that awaits `onRefresh()`, or undefined without it. */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, { isEnabled = true } = {}) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -16,6 +16,7 @@ export function useRefreshControl(onRefresh) {
 
   return (
     <RefreshControl
+      enabled={isEnabled || isRefreshing}
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.accent}

@@ -5,9 +5,8 @@ import { useRef } from 'react';
 import { refreshCampaign, storeSession } from '../api/queryCache';
 import { createSession } from '../api/services/sessionsApi';
 import { useCampaign } from '../contexts/CampaignContext';
-import { showToast } from '../stores/feedbackStore';
+import { showErrorToast } from '../stores/feedbackStore';
 import { formatDate } from '../utils/dates';
-import { describeError } from '../utils/errorMessages';
 
 /**
  * Returns `{ startCalling, isStarting }`. `startCalling(callIds)` puts the calls, and the principal's due
@@ -35,7 +34,7 @@ export function useStartCalling() {
         routes: [{ name: 'Main' }, { name: 'Dialer', params: { sessionId: session.id } }],
       });
     },
-    onError: (error) => showToast({ tone: 'danger', message: describeError(error) }),
+    onError: showErrorToast,
   });
   return { startCalling: mutate, isStarting: isPending };
 }

@@ -11,8 +11,6 @@ export const useCallListStyles = createThemedStyles(({ colors }) => ({
   listContent: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   gestureHint: { padding: SPACING.lg, textAlign: 'center' },
   footerNote: { textAlign: 'center' },
-  footerButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  footerButton: { flexGrow: 1 },
 
   rowFrame: {
     borderWidth: 1,

@@ -3,10 +3,10 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
 
 export const useLayoutStyles = createThemedStyles(({ colors, gradientShadow }) => ({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  column: { gap: SPACING.md },
 
   page: { flex: 1, backgroundColor: colors.background },
   launchView: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },

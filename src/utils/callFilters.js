@@ -1,10 +1,9 @@
+import { getListStatus } from './calls';
 import { CALL_STATUS_DISPLAY } from './labels';
 import { getFullName, normalizeForSearch } from './names';
 import { formatCount } from './numbers';
 
 export const ALL_STATUSES = 'all';
-
-const FILTER_STATUSES = ['pending', 'in_progress', 'completed', 'skipped', 'voicemail_left', 'failed'];
 
 // Normalizing thousands of names on each keystroke is slow on Hermes.
 const searchNames = new WeakMap();
@@ -22,12 +21,12 @@ export function searchCalls(calls, search) {
 }
 
 export function filterCallsByStatus(calls, status) {
-  return status === ALL_STATUSES ? calls : calls.filter((call) => call.status === status);
+  return status === ALL_STATUSES ? calls : calls.filter((call) => getListStatus(call) === status);
 }
 
 /** Returns `{ value, label }` for all calls, for each status that occurs, and for `selectedStatus`. */
 export function getStatusOptions(calls, selectedStatus) {
-  const statusOptions = FILTER_STATUSES.flatMap((status) => {
+  const statusOptions = Object.keys(CALL_STATUS_DISPLAY).flatMap((status) => {
     const callCount = filterCallsByStatus(calls, status).length;
     if (callCount === 0 && status !== selectedStatus) return [];
     return { value: status, label: `${CALL_STATUS_DISPLAY[status].label} ${formatCount(callCount)}` };

@@ -1,14 +1,12 @@
 import { formatDay, formatDayAndTime, formatLocalTime } from './dates';
-import { OUTCOME_DISPLAY, PRIORITY_LABELS } from './labels';
-import { formatMoney } from './money';
+import { describeOutcome, PRIORITY_LABELS } from './labels';
 import { getPreferredPhone } from './phones';
 
 function describeLastResult({ lastResult, attempts }, timeZone, now) {
-  const { outcome, pledgeCents, startedAt } = lastResult;
-  if (outcome === 'pledged') return `Pledged ${formatMoney(pledgeCents)}`;
+  const { outcome, startedAt } = lastResult;
   if (outcome === 'voicemail') return `Left message · ${formatDay(startedAt, timeZone, now)}`;
   if (outcome === 'no_answer') return `No answer ${attempts === 1 ? 'once' : `${attempts} times`}`;
-  return OUTCOME_DISPLAY[outcome].label;
+  return describeOutcome(lastResult);
 }
 
 /** Returns `getSubtitle(call)` for list rows at the time `now`. `timeZone` is the campaign's. */
@@ -25,7 +23,7 @@ export function createSubtitleFormatter(now, timeZone) {
   return function getSubtitle(call) {
     const resultText = call.lastResult && describeLastResult(call, timeZone, now);
     if (call.hasUnsentResult) return `Not sent · ${resultText}`;
-    if (call.contact.doNotCall) return 'Do not call';
+    if (call.contact.doNotCall) return call.status === 'pending' ? "Won't be dialed" : 'Do not call';
     if (resultText && !['pending', 'skipped'].includes(call.status)) return resultText;
 
     const phone = getPreferredPhone(call.contact);

@@ -3,6 +3,11 @@ export function isCallable(call) {
   return call.status === 'pending' && !call.contact.doNotCall && !call.hasUnsentResult;
 }
 
+/** Returns the status that a list shows: `do_not_call` for a pending call that must not be made. */
+export function getListStatus(call) {
+  return call.status === 'pending' && call.contact.doNotCall ? 'do_not_call' : call.status;
+}
+
 /** Returns false for a callback whose time has not come. */
 export function isDue(call, now) {
   return !call.callbackAt || new Date(call.callbackAt) <= now;

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import ReorderableList from 'react-native-reorderable-list';
 import { advanceTime } from '../support/renderApp';
 import { buildNamedCall, getButton, getListedNames, getRow, openCallList } from './openCallList';
 
@@ -132,6 +133,34 @@ describe('moving several calls', () => {
     await advanceTime(10);
 
     expect(getListedNames()).toEqual(['Ana Ruiz', 'Dev Patel']);
+  });
+});
+
+it('disables pull to refresh while a row is dragged', async () => {
+  await openCallList([{ name: 'Ana Ruiz' }, { name: 'Ben Stone' }]);
+  const list = screen.UNSAFE_getByType(ReorderableList);
+
+  fireEvent(list, 'dragStart', { index: 0 });
+  await advanceTime(10);
+
+  expect(list.props.refreshControl.props.enabled).toBe(false);
+});
+
+describe('a do-not-call contact', () => {
+  const CALL_DESCRIPTIONS = [{ name: 'Ana Ruiz', contact: { doNotCall: true } }, { name: 'Ben Stone' }];
+
+  it('has the status Do not call', async () => {
+    await openCallList(CALL_DESCRIPTIONS);
+
+    expect(getRow('Ana Ruiz')).toHaveAccessibleName(/, Do not call$/);
+  });
+
+  it('is excluded by the To call filter', async () => {
+    const { user } = await openCallList(CALL_DESCRIPTIONS);
+
+    await user.press(screen.getByRole('radio', { name: 'To call 1' }));
+
+    expect(getListedNames()).toEqual(['Ben Stone']);
   });
 });
 

@@ -12,7 +12,8 @@ it.each([
   ['Pledged $1,000', { status: 'completed', lastResult: pledge }],
   ['Not sent · Pledged $1,000', { status: 'completed', lastResult: pledge, hasUnsentResult: true }],
   ['Call back Tomorrow, 10:00 AM', { callbackAt: '2031-06-12T15:00:00Z' }],
-  ['Do not call', { contact: { doNotCall: true } }],
+  ["Won't be dialed", { contact: { doNotCall: true } }],
+  ['Do not call', { status: 'skipped', contact: { doNotCall: true } }],
   ['No working number', { contact: { phones: [{ isWrongNumber: true }] } }],
 ])('describes a call as "%s"', (expectedText, callFields) => {
   const getSubtitle = createSubtitleFormatter(new Date(), 'America/Chicago');

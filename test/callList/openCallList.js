@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCall, buildSession } from '../../dev/records.fake';
 import { advanceTime, createApi, openSidebarItem, renderApp } from '../support/renderApp';
 
-const STATUS_PATTERN = '(To call|In progress|Done|Voicemail|Skipped|Not reached)';
+const STATUS_PATTERN = '(To call|In progress|Done|Voicemail|Skipped|Not reached|Do not call)';
 
 export const getButton = (name) => screen.getByRole('button', { name });
 

@@ -1,4 +1,4 @@
-import { PRIORITY_LABELS } from '../../utils/labels';
+import { PRIORITY_OPTIONS } from '../../utils/labels';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/ChipGroup';
 import { ListGroup } from '../common/ListGroup';
@@ -6,8 +6,6 @@ import { SectionHeading } from '../common/SectionHeading';
 import { ContactField } from './ContactField';
 import { SavedBadge } from './SavedBadge';
 import { TimeZoneRow } from './TimeZoneRow';
-
-const PRIORITY_OPTIONS = Object.entries(PRIORITY_LABELS).map(([value, label]) => ({ value, label }));
 
 export function DetailsSection({ editor, firstNameRef }) {
   const { call, savedField, saveCallField } = editor;

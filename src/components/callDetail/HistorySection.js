@@ -6,8 +6,7 @@ import { useContactHistory } from '../../hooks/useContactHistory';
 import { useCallDetailStyles } from '../../styles/callDetailStyles';
 import { formatDayAndTime } from '../../utils/dates';
 import { describeError } from '../../utils/errorMessages';
-import { OUTCOME_DISPLAY } from '../../utils/labels';
-import { formatMoney } from '../../utils/money';
+import { describeOutcome, OUTCOME_DISPLAY } from '../../utils/labels';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
@@ -17,16 +16,18 @@ import { Notice } from '../common/Notice';
 import { SectionHeading } from '../common/SectionHeading';
 import { Touchable } from '../common/Touchable';
 
-function describeOutcome({ outcome, pledgeCents, isPaid }) {
-  if (outcome !== 'pledged') return OUTCOME_DISPLAY[outcome].label;
-  return `${isPaid ? 'Gave' : 'Pledged'} ${formatMoney(pledgeCents)}`;
+const NO_RESULT_DISPLAY = { icon: 'document-text', tone: 'neutral' };
+
+function describeEntry(result) {
+  if (result.outcome) return describeOutcome(result);
+  return result.endReason === 'dropped' ? 'Call dropped' : 'No result saved';
 }
 
 function HistoryEntry({ entry: { result, writeId }, onPress }) {
   const isUnsent = Boolean(writeId);
   const styles = useCallDetailStyles();
   const { timeZone } = useCampaign();
-  const { icon, tone } = OUTCOME_DISPLAY[result.outcome];
+  const { icon, tone } = OUTCOME_DISPLAY[result.outcome] ?? NO_RESULT_DISPLAY;
   const details = [
     formatDayAndTime(result.startedAt, timeZone),
     isUnsent ? 'Not sent yet' : result.callerName,
@@ -36,7 +37,7 @@ function HistoryEntry({ entry: { result, writeId }, onPress }) {
     <Container onPress={onPress} style={styles.historyEntry}>
       <IconBox icon={icon} tone={tone} />
       <View style={styles.historyText}>
-        <AppText variant="strong">{describeOutcome(result)}</AppText>
+        <AppText variant="strong">{describeEntry(result)}</AppText>
         <AppText variant="secondary" color={isUnsent ? 'warning' : 'textSecondary'}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
@@ -56,7 +57,7 @@ export function HistorySection({ call }) {
 
   function getPressHandler({ attempt, writeId }) {
     if (writeId) return () => navigation.navigate('Result', { writeId });
-    if (!attempt) return undefined;
+    if (!attempt?.outcome) return undefined;
     return () => navigation.navigate('Result', { contact, call, attempt });
   }
 
@@ -82,7 +83,9 @@ export function HistorySection({ call }) {
           />
         </ListGroup>
       )}
-      {isLoading && <ActivityIndicator aria-label="Loading history" color={colors.accent} />}
+      {isLoading && (
+        <ActivityIndicator accessible accessibilityLabel="Loading history" color={colors.accent} />
+      )}
       {error && (
         <Notice
           tone="neutral"

@@ -1,16 +1,14 @@
 import { memo, useMemo } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList from 'react-native-reorderable-list';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useNow } from '../../hooks/useNow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useCallListStyles } from '../../styles/callListStyles';
-import { MIN_TOUCH_SIZE, SPACING } from '../../styles/theme';
 import { createSubtitleFormatter } from '../../utils/callSubtitles';
 import { ActionSheet } from '../common/ActionSheet';
 import { AppText } from '../common/AppText';
 import { CallRow } from './CallRow';
+import { DraggableList } from './DraggableList';
 import { useRowActions } from './useRowActions';
 
 const ROW_PADDING = 12;
@@ -18,24 +16,9 @@ const ROW_TEXT_HEIGHT = 57;
 const MAX_FONT_SCALE = 2;
 /** On a narrower screen, or with larger text, the name needs the avatar's width. */
 const MIN_WIDTH_FOR_AVATARS = 350;
-/** Only the column of handles drags, which leaves the rest of the list to scrolling and pull to refresh. */
-const DRAG_AREA = { right: 0, width: MIN_TOUCH_SIZE + SPACING.xl };
 const WINDOW_PROPS = { initialNumToRender: 10, maxToRenderPerBatch: 4, windowSize: 5 };
 
 const getCallId = (call) => call.id;
-
-function DraggableList({ data, onMove, ...listProps }) {
-  // The vertical threshold leaves horizontal movement to the swipeable rows.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-10, 10]).hitSlop(DRAG_AREA), []);
-  return (
-    <ReorderableList
-      {...listProps}
-      data={data}
-      panGesture={panGesture}
-      onReorder={({ from, to }) => data[from] && data[to] && onMove(data[from], data[to])}
-    />
-  );
-}
 
 /**
  * A virtualized list of `calls`. With `onMove(call, targetCall)`, rows can be dragged. While `selectedIds` is a
@@ -76,7 +59,6 @@ export const CallList = memo(function CallListContent({ calls, selectedIds, onTo
         {selectedIds ? 'Tap the calls to move.' : 'Swipe a call to skip or delete it. Hold it for more.'}
       </AppText>
     ),
-    refreshControl,
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.listContent,
@@ -84,7 +66,11 @@ export const CallList = memo(function CallListContent({ calls, selectedIds, onTo
 
   return (
     <>
-      {onMove ? <DraggableList {...listProps} onMove={onMove} /> : <FlatList {...listProps} />}
+      {onMove ? (
+        <DraggableList {...listProps} onMove={onMove} onRefresh={onRefresh} />
+      ) : (
+        <FlatList {...listProps} refreshControl={refreshControl} />
+      )}
       {menu && <ActionSheet {...menu} />}
     </>
   );

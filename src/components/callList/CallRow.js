@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { AVATAR_COLUMN_WIDTH, useCallListStyles } from '../../styles/callListStyles';
 import { useLayoutStyles } from '../../styles/layoutStyles';
+import { getListStatus } from '../../utils/calls';
 import { CALL_STATUS_DISPLAY } from '../../utils/labels';
 import { formatMoney } from '../../utils/money';
 import { getFullName } from '../../utils/names';
@@ -18,7 +19,7 @@ function CallSummary({ call, subtitle, hasAvatar }) {
   const styles = useCallListStyles();
   const layoutStyles = useLayoutStyles();
   const name = getFullName(call.contact);
-  const statusDisplay = CALL_STATUS_DISPLAY[call.status];
+  const statusDisplay = CALL_STATUS_DISPLAY[getListStatus(call)];
   const alertColor = (call.hasUnsentResult && 'warning') || (call.contact.doNotCall && 'danger');
   return (
     <>
@@ -52,8 +53,8 @@ function CallSummary({ call, subtitle, hasAvatar }) {
 
 function getAccessibleName(call, subtitle) {
   const askText = call.askCents !== null && `ask ${formatMoney(call.askCents)}`;
-  const parts = [getFullName(call.contact), subtitle, askText, CALL_STATUS_DISPLAY[call.status].label];
-  return parts.filter(Boolean).join(', ');
+  const statusText = CALL_STATUS_DISPLAY[getListStatus(call)].label;
+  return [getFullName(call.contact), subtitle, askText, statusText].filter(Boolean).join(', ');
 }
 
 /**

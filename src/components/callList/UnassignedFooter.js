@@ -5,7 +5,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { useStartCalling } from '../../hooks/useStartCalling';
 import { useIsOnline } from '../../stores/connectionStore';
-import { useCallListStyles } from '../../styles/callListStyles';
+import { useLayoutStyles } from '../../styles/layoutStyles';
 import { isCallable, isDue } from '../../utils/calls';
 import { pluralize } from '../../utils/numbers';
 import { Button } from '../common/Button';
@@ -13,7 +13,7 @@ import { FooterNote } from './FooterNote';
 
 /** Starts a session with those of `calls` that are due and belong to no other principal. */
 export function UnassignedFooter({ calls, onSelectCalls }) {
-  const styles = useCallListStyles();
+  const styles = useLayoutStyles();
   const { id: userId } = useCurrentUser();
   const now = useNow();
   const isOnline = useIsOnline();
@@ -32,15 +32,15 @@ export function UnassignedFooter({ calls, onSelectCalls }) {
   return (
     <>
       <FooterNote text={isOnline ? readyText : 'No connection'} />
-      <View style={styles.footerButtons}>
-        <Button label="Select" variant="secondary" onPress={onSelectCalls} style={styles.footerButton} />
+      <View style={styles.wrappingRow}>
+        <Button label="Select" variant="secondary" onPress={onSelectCalls} style={styles.grow} />
         <Button
           label="Start calling"
           icon="call"
           isDisabled={!isOnline || callIds.length === 0}
           isLoading={isStarting}
           onPress={() => startCalling(callIds)}
-          style={styles.footerButton}
+          style={styles.grow}
         />
       </View>
     </>

@@ -5,7 +5,7 @@ import { useCampaign } from '../../contexts/CampaignContext';
 import { useSession } from '../../hooks/useSessions';
 import { formatDayAndTime } from '../../utils/dates';
 import { getFieldRules } from '../../utils/forms';
-import { PRIORITY_LABELS } from '../../utils/labels';
+import { PRIORITY_OPTIONS } from '../../utils/labels';
 import { validateAmount } from '../../utils/money';
 import { AppText } from '../common/AppText';
 import { FormChipField } from '../common/FormChipField';
@@ -16,7 +16,6 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { SessionPickerSheet } from '../sessions/SessionPickerSheet';
 
-const PRIORITY_OPTIONS = Object.entries(PRIORITY_LABELS).map(([value, label]) => ({ value, label }));
 const ASK_RULES = { validate: (text) => validateAmount(text) };
 
 function SessionField({ control }) {

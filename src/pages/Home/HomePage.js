@@ -21,7 +21,6 @@ export function HomePage({ navigation }) {
   const overviewQuery = {
     data: homeQuery.data && sessionsQuery.data && { home: homeQuery.data, sessions: sessionsQuery.data },
     error: homeQuery.error ?? sessionsQuery.error,
-    refetch: refresh,
   };
   return (
     <Page
