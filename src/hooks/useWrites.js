@@ -2,8 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { startTransition, use, useCallback, useEffect, useState } from 'react';
 import { useCampaign } from '../contexts/CampaignContext';
 import { useWorkspace } from '../contexts/WorkspaceContext';
-import { showToast } from '../stores/feedbackStore';
-import { STORAGE_ERROR_MESSAGE } from '../utils/errorMessages';
+import { showStorageErrorToast } from '../stores/feedbackStore';
 
 /**
  * Returns the user's pending and refused writes in every campaign, oldest first. A page that is covered by
@@ -37,10 +36,7 @@ export function useEnqueueWrites() {
         await writeQueue.enqueue(writes.map((write) => ({ ...write, campaignId })));
         return true;
       } catch {
-        showToast({
-          tone: 'danger',
-          message: STORAGE_ERROR_MESSAGE,
-        });
+        showStorageErrorToast();
         return false;
       }
     },

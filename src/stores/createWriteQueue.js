@@ -23,17 +23,25 @@ function isCorrectionOf(newWrite, write) {
   return Object.keys(write.payload.patch ?? {}).every((fieldName) => fieldName in newWrite.payload.patch);
 }
 
-/** Returns the first write that waits for no refused or postponed write of the same record. */
-function findSendableWrite(writes, postponedIds) {
+/** Returns the set of `writes` that wait for an earlier one that matches `hasFailed`. */
+export function findBlockedWrites(writes, hasFailed) {
   const blockedKeys = new Set();
+  const blockedWrites = new Set();
   for (const write of writes) {
     const recordKey = getRecordKey(write);
     const dependencyKey = WRITE_TYPES[write.type].getDependencyKey?.(write.payload);
     const isBlocked = blockedKeys.has(recordKey) || blockedKeys.has(dependencyKey);
-    if (!isBlocked && !write.refusal && !postponedIds.has(write.id)) return write;
-    blockedKeys.add(recordKey);
+    if (isBlocked) blockedWrites.add(write);
+    if (isBlocked || hasFailed(write)) blockedKeys.add(recordKey);
   }
-  return null;
+  return blockedWrites;
+}
+
+/** Returns the first write that is not refused or postponed, and waits for no write that is. */
+function findSendableWrite(writes, postponedIds) {
+  const hasFailed = (write) => write.refusal || postponedIds.has(write.id);
+  const blockedWrites = findBlockedWrites(writes, hasFailed);
+  return writes.find((write) => !hasFailed(write) && !blockedWrites.has(write));
 }
 
 /**
@@ -43,7 +51,7 @@ function findSendableWrite(writes, postponedIds) {
  */
 export function createWriteQueue({ userId, queryClient, queryPersistence, isSignedIn }) {
   const storageKey = `queue:${userId}`;
-  const store = createStore(() => ({ writes: [], acceptedCount: 0 }));
+  const store = createStore(() => ({ writes: [], acceptedCount: 0, lastAccepted: null }));
   let lastChange = Promise.resolve();
   let isStarted = false;
   let isUploading = false;
@@ -85,7 +93,10 @@ export function createWriteQueue({ userId, queryClient, queryPersistence, isSign
       const { code, fields, details } = error;
       return updateWrite(write.id, { refusal: { code, fields, details } });
     }
-    store.setState(({ acceptedCount }) => ({ acceptedCount: acceptedCount + 1 }));
+    store.setState(({ acceptedCount }) => ({
+      acceptedCount: acceptedCount + 1,
+      lastAccepted: { write, response },
+    }));
     await storeResponse?.(queryClient, response, write);
     // If the app were killed between these two steps in the other order, an offline start would show old data.
     await queryPersistence.flush();

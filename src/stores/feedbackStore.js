@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { describeError } from '../utils/errorMessages';
+import { describeError, STORAGE_ERROR_MESSAGE } from '../utils/errorMessages';
 
 export const useFeedbackStore = create(() => ({ toast: null, dialog: null }));
 
@@ -11,6 +11,10 @@ export function showToast(toast) {
 /** Shows a `RequestError` in the user's words. */
 export function showErrorToast(error) {
   showToast({ tone: 'danger', message: describeError(error) });
+}
+
+export function showStorageErrorToast() {
+  showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE });
 }
 
 export function hideToast() {

@@ -1,6 +1,8 @@
+import { getZoneName } from './dates';
 import { describeError, describeFieldError } from './errorMessages';
-import { OUTCOME_DISPLAY } from './labels';
+import { describeOutcome, OUTCOME_DISPLAY, PRIORITY_LABELS } from './labels';
 import { formatMoney } from './money';
+import { formatPhone } from './phones';
 
 const FIELD_LABELS = {
   askCents: 'Ask',
@@ -22,6 +24,14 @@ const FIELD_LABELS = {
   timeZone: 'Time zone',
 };
 
+/** Any other field of a patch is text. */
+const VALUE_FORMATTERS = {
+  askCents: formatMoney,
+  phones: (phones) => phones.map((phone) => formatPhone(phone)).join(', '),
+  priority: (priority) => PRIORITY_LABELS[priority],
+  timeZone: getZoneName,
+};
+
 const FIXED_DESCRIPTIONS = {
   discardAttempt: { icon: 'close', summary: 'Call closed without a result' },
   createCall: { icon: 'call', summary: 'New call' },
@@ -35,21 +45,21 @@ const FIXED_DESCRIPTIONS = {
 
 const getFieldLabel = (fieldName) => FIELD_LABELS[fieldName.split('.')[0]] ?? 'Details';
 
-/** Returns "Pledged $2,500" or the label of the outcome. */
-export function describeOutcome({ outcome, pledgeCents }) {
-  const { label } = OUTCOME_DISPLAY[outcome];
-  return outcome === 'pledged' ? `${label} ${formatMoney(pledgeCents)}` : label;
+function formatFieldValue([fieldName, value]) {
+  if (!value) return 'Removed';
+  return VALUE_FORMATTERS[fieldName]?.(value) ?? value;
 }
 
 function describePatch(patch) {
   if (patch.status)
     return { icon: 'play-skip-forward', summary: patch.status === 'skipped' ? 'Skipped' : 'Skip undone' };
   const summary = `${Object.keys(patch).map(getFieldLabel).join(', ')} changed`;
-  return { icon: 'create', summary, text: patch.prepNotes ?? patch.historyText };
+  return { icon: 'create', summary, text: Object.entries(patch).map(formatFieldValue).join('\n') };
 }
 
-/** Returns `{ icon, summary, text? }` for a queued write. `text` is free text that the user typed. */
-export function describeWrite({ type, payload: { result, patch } }) {
+/** Returns `{ icon, summary, text? }` for a queued write. `text` is what the user entered. */
+export function describeWrite({ type, payload: { result, patch, text } }) {
+  if (type === 'saveNotes') return { icon: 'create', summary: 'Call notes', text };
   if (result)
     return {
       icon: OUTCOME_DISPLAY[result.outcome].icon,

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
@@ -8,8 +9,20 @@ import { UnsentWriteCard } from '../../components/sync/UnsentWriteCard';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useUnsentWrites } from '../../hooks/useWrites';
 import { useIsOnline } from '../../stores/connectionStore';
+import { findBlockedWrites } from '../../stores/createWriteQueue';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { SPACING } from '../../styles/theme';
+
+const OFFLINE_NOTICE = {
+  icon: 'cloud-offline',
+  title: 'No connection',
+  message: "Keep working. Results and edits are saved on this phone and sent as soon as you're back online.",
+};
+const DELAY_NOTICE = {
+  icon: 'hourglass',
+  title: 'Sending is delayed',
+  message: 'Your work is saved on this phone, and Pledgeline keeps trying.',
+};
 
 /** Lists the writes in the device's queue, refused ones first. */
 export function UnsentChangesPage() {
@@ -20,22 +33,18 @@ export function UnsentChangesPage() {
   const writes = useUnsentWrites();
   const refusedWrites = writes.filter((write) => write.refusal);
   const pendingWrites = writes.filter((write) => !write.refusal);
-  const canSend = isOnline && pendingWrites.length > 0;
+  const blockedWrites = findBlockedWrites(writes, (write) => write.refusal);
+  const canSend = isOnline && pendingWrites.some((write) => !blockedWrites.has(write));
+  const isDelayed = pendingWrites.some((write) => write.isPostponed);
+  const notice = isOnline ? isDelayed && DELAY_NOTICE : OFFLINE_NOTICE;
+  const upload = useMutation({ mutationFn: writeQueue.uploadWrites });
 
-  const offlineNotice = (
-    <Notice
-      tone="warning"
-      icon="cloud-offline"
-      title="No connection"
-      message="Keep working. Results and edits are saved on this phone and sent as soon as you're back online."
-    />
-  );
   const emptyState = (
     <EmptyState
       icon="cloud-done"
       tone="success"
       title="Everything is sent"
-      message="Your team has every result and edit you made."
+      message="Your team has all your results and edits."
     />
   );
 
@@ -43,12 +52,16 @@ export function UnsentChangesPage() {
     <Page
       title="Unsent changes"
       isScrollable={false}
-      footer={canSend && <Button label="Send now" icon="cloud-upload" onPress={writeQueue.uploadWrites} />}
+      footer={
+        canSend && (
+          <Button label="Send now" icon="cloud-upload" isLoading={upload.isPending} onPress={upload.mutate} />
+        )
+      }
     >
       <FlatList
         data={[...refusedWrites, ...pendingWrites]}
-        renderItem={({ item }) => <UnsentWriteCard write={item} />}
-        ListHeaderComponent={isOnline ? null : offlineNotice}
+        renderItem={({ item }) => <UnsentWriteCard write={item} isBlocked={blockedWrites.has(item)} />}
+        ListHeaderComponent={notice ? <Notice tone="warning" {...notice} /> : null}
         ListEmptyComponent={emptyState}
         contentContainerStyle={[styles.pageContent, { paddingBottom: insets.bottom + SPACING.lg }]}
       />
