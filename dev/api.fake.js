@@ -64,11 +64,16 @@ export function createFakeApi(records) {
     return { status: response.status, data, headers: {}, config };
   }
 
+  function answerMessage({ type, attemptId, text, clientSequence }) {
+    if (type !== 'notes') return { type: type === 'ping' ? 'pong' : 'subscribed' };
+    const { notesVersion } = handlers.uploadNotes({ id: attemptId, body: { text } });
+    return { type: 'notes.saved', attemptId, clientSequence, notesVersion };
+  }
+
   function openSocket() {
     const socket = {
       send(message) {
-        const reply = JSON.parse(message).type === 'ping' ? 'pong' : 'subscribed';
-        socket.onmessage?.({ data: JSON.stringify({ type: reply }) });
+        if (!isOffline) socket.onmessage?.({ data: JSON.stringify(answerMessage(JSON.parse(message))) });
       },
       close: () => sockets.delete(socket),
     };

@@ -39,12 +39,18 @@ const filePicker = {
 /**
  * Replacements for the adapters that need a phone. In localStorage, set `dev:microphone` to `denied`, or
  * `dev:notifications` to `denied` or `undetermined`, to start without that permission.
+ * `window.devCallAudioState` shows the audio that the app has requested.
  */
 export function createBrowserAdapters() {
   const pushService = createFakePushService({
     token: randomUUID(),
     permission: localStorage.getItem(NOTIFICATIONS_KEY) ?? 'granted',
   });
+
+  const callAudio = createFakeCallAudio({
+    isMicrophoneGranted: () => localStorage.getItem(MICROPHONE_KEY) !== 'denied',
+  });
+  window.devCallAudioState = callAudio.state;
 
   async function grantPermissions() {
     localStorage.removeItem(MICROPHONE_KEY);
@@ -59,9 +65,7 @@ export function createBrowserAdapters() {
     connectivity,
     filePicker,
     DateTimePicker: BrowserDateTimePicker,
-    callAudio: createFakeCallAudio({
-      isMicrophoneGranted: () => localStorage.getItem(MICROPHONE_KEY) !== 'denied',
-    }),
+    callAudio,
     phoneDialer: { openDialer: async () => {} },
     pushService,
     systemSettings: { openSettings: grantPermissions },

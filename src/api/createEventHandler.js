@@ -41,6 +41,7 @@ export function createEventHandler({ queryClient, writeQueue, campaignId, showRe
     switch (event.type) {
       case 'subscribed':
       case 'campaign.changed':
+        refreshQueries(queryClient, { queryKey: queryKeys.line() });
         refreshQueries(queryClient, { queryKey: queryKeys.campaigns() });
         return refreshCampaign(queryClient, campaignId);
       case 'calls.changed':
@@ -51,6 +52,10 @@ export function createEventHandler({ queryClient, writeQueue, campaignId, showRe
         return showReminder(event.notification);
       case 'sessions.changed':
         return refreshSummaries(queryClient, campaignId);
+      case 'line.changed':
+        return refreshQueries(queryClient, { queryKey: queryKeys.line() });
+      case 'attempt.started':
+        return refreshQueries(queryClient, { queryKey: queryKeys.home(campaignId) });
       case 'attempt.changed':
         refreshQueries(queryClient, { queryKey: queryKeys.home(campaignId) });
         return refreshQueries(queryClient, { queryKey: queryKeys.attempt(campaignId, event.attemptId) });

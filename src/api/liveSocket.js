@@ -14,12 +14,14 @@ export function connectLiveSocket({ transport, token, campaignId, onEvent, onTok
   let socket = null;
   let failureCount = 0;
   let isResponsePending = false;
+  let isSubscribed = false;
   let reconnectTimer;
   let pingTimer;
 
   function disconnect() {
     clearTimeout(reconnectTimer);
     clearInterval(pingTimer);
+    isSubscribed = false;
     if (!socket) return;
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
     socket.close();
@@ -38,6 +40,7 @@ export function connectLiveSocket({ transport, token, campaignId, onEvent, onTok
     const event = JSON.parse(data);
     isResponsePending = false;
     failureCount = 0;
+    if (event.type === 'subscribed') isSubscribed = true;
     if (event.type !== 'pong') onEvent(event);
   }
 
@@ -58,6 +61,10 @@ export function connectLiveSocket({ transport, token, campaignId, onEvent, onTok
     pingTimer = setInterval(sendPing, PING_INTERVAL_MS);
   }
 
+  function sendMessage(message) {
+    if (isSubscribed) socket.send(JSON.stringify(message));
+  }
+
   connect();
-  return { disconnect, reconnect: connect };
+  return { disconnect, reconnect: connect, sendMessage };
 }

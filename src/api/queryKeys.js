@@ -6,6 +6,8 @@ export const queryKeys = {
   capabilities: () => ['capabilities'],
   notificationSettings: () => ['notificationSettings'],
   user: () => ['user'],
+  userPhone: () => ['userPhone'],
+  line: () => ['line'],
   receivedInvitations: () => ['receivedInvitations'],
   campaigns: () => ['campaigns'],
   campaign: (campaignId) => ['campaign', campaignId],
@@ -24,4 +26,5 @@ export const queryKeys = {
   contactSearch: (campaignId, search) => ['campaign', campaignId, 'contacts', 'search', search],
   contactAttempts: (campaignId, contactId) => ['campaign', campaignId, 'contacts', 'attempts', contactId],
   attempt: (campaignId, attemptId) => ['campaign', campaignId, 'attempt', attemptId],
+  noteHistory: (campaignId, attemptId) => ['campaign', campaignId, 'noteHistory', attemptId],
 };

@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { useCallState } from '../contexts/CallControllerContext';
+import { useEffect, useMemo, useState } from 'react';
+import { useCallController, useCallState } from '../contexts/CallControllerContext';
 import { showToast } from '../stores/feedbackStore';
 import { isCallable, isDue } from '../utils/calls';
 import { getFullName } from '../utils/names';
@@ -7,10 +7,15 @@ import { useCallActions } from './useCallActions';
 import { useCall, useSessionCalls } from './useCalls';
 import { useNow } from './useNow';
 
-/** Returns the ids of the calls that got a result since this hook was mounted. */
+/** Returns the ids of the calls that got a result in this pass. A return to the active call continues its pass. */
 function useCompletedCallIds() {
   const callIds = useCallState((state) => state.completedCallIds);
-  const [startIndex] = useState(callIds.length);
+  const { store, setPassStartIndex } = useCallController();
+  const [startIndex] = useState(() => {
+    const { activeCall, passStartIndex } = store.getState();
+    return activeCall ? passStartIndex : callIds.length;
+  });
+  useEffect(() => setPassStartIndex(startIndex), [setPassStartIndex, startIndex]);
   return useMemo(() => callIds.slice(startIndex), [callIds, startIndex]);
 }
 

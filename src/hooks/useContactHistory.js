@@ -6,7 +6,8 @@ import { useUnsentWrites } from './useWrites';
 /**
  * Returns `{ entries, isLoading, error, refetch }`: the results of `contact`, newest first. An entry is
  * `{ id, result, attempt?, writeId? }`, where `writeId` marks an unsent result. The contact's last result is
- * listed even if the attempts cannot be loaded.
+ * listed even if the attempts cannot be loaded. A call that left only notes has a `result` with no `outcome`,
+ * and is omitted if a redial's result includes those notes.
  */
 export function useContactHistory(contact) {
   const writes = useUnsentWrites();
@@ -29,7 +30,11 @@ export function useContactHistory(contact) {
     entriesById.set(payload.attemptId, { result, writeId });
   }
 
+  const savedNotes = [...entriesById.values()].flatMap(
+    ({ result }) => (result.outcome && result.notes) || [],
+  );
   const entries = [...entriesById]
+    .filter(([, { result }]) => result.outcome || !savedNotes.some((notes) => notes.includes(result.notes)))
     .map(([id, entry]) => ({ id, ...entry }))
     .sort((first, second) => new Date(second.result.startedAt) - new Date(first.result.startedAt));
   return { entries, isLoading, error: attempts ? null : error, refetch };

@@ -29,11 +29,11 @@ export function useDialing(sessionId) {
   const enqueueWrites = useEnqueueWrites();
   const { channel } = useCallChannel();
 
-  async function dial(call, phone) {
+  async function dial(call, phone, initialNotes) {
     const isOutsideHours = !isWithinCallingHours(new Date(), phone.timeZones);
     if (isOutsideHours && !(await confirmOutsideHours(call.contact, phone.timeZones))) return;
 
-    const request = { call, phone, channel, sessionId };
+    const request = { call, phone, channel, sessionId, initialNotes };
     const refusal = await controller.dial({ ...request, isOutsideHoursConfirmed: isOutsideHours });
     if (refusal?.code === 'outside_calling_hours') {
       controller.clearRefusal();

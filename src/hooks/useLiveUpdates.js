@@ -12,18 +12,23 @@ import { useShowReminder } from './useReminders';
 /** Keeps the cached data of a campaign current through the server's WebSocket. */
 export function useLiveUpdates(campaignId) {
   const { transport } = useAdapters();
-  const { queryClient, writeQueue, queryPersistence } = useWorkspace();
+  const { queryClient, writeQueue, queryPersistence, liveChannel } = useWorkspace();
   const showReminder = useShowReminder();
 
   useEffect(() => {
+    const updateCache = createEventHandler({ queryClient, writeQueue, campaignId, showReminder });
     const socket = connectLiveSocket({
       transport,
       campaignId,
       token: useCredentialsStore.getState().token,
-      onEvent: createEventHandler({ queryClient, writeQueue, campaignId, showReminder }),
+      onEvent(event) {
+        updateCache(event);
+        liveChannel.emitEvent(event);
+      },
       onTokenRejected: handleTokenRejected,
       onAccessLost: () => removeCampaign(queryClient, campaignId),
     });
+    liveChannel.setSocket(socket);
     const unsubscribe = subscribeToReconnect(socket.reconnect);
     // In the background, timers stop and the system may close the socket or kill the app.
     const subscription = AppState.addEventListener('change', (appState) => {
@@ -36,5 +41,5 @@ export function useLiveUpdates(campaignId) {
       subscription.remove();
       socket.disconnect();
     };
-  }, [transport, campaignId, queryClient, writeQueue, queryPersistence, showReminder]);
+  }, [transport, campaignId, queryClient, writeQueue, queryPersistence, liveChannel, showReminder]);
 }

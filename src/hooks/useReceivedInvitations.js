@@ -3,8 +3,8 @@ import { refreshQueries } from '../api/queryCache';
 import { queryKeys } from '../api/queryKeys';
 import { acceptInvitation, declineInvitation, fetchReceivedInvitations } from '../api/services/teamApi';
 import { requestConfirmation, showErrorToast } from '../stores/feedbackStore';
+import { useCampaignSwitch } from './useCallExit';
 import { storeCampaign } from './useCampaignRequests';
-import { useCampaignSelection } from './useCampaigns';
 
 /** No live event reports a new invitation, so each page fetches the list again. */
 export function useReceivedInvitations() {
@@ -21,10 +21,10 @@ const refreshInvitations = (queryClient) =>
 /** Returns a function that opens the `campaign` that the user has just joined. */
 export function useOpenJoinedCampaign() {
   const queryClient = useQueryClient();
-  const [, selectCampaign] = useCampaignSelection();
+  const switchCampaign = useCampaignSwitch();
   return function openJoinedCampaign(campaign) {
     storeCampaign(queryClient, campaign);
-    selectCampaign(campaign.id);
+    switchCampaign(campaign.id);
     refreshInvitations(queryClient);
   };
 }

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useAdapters } from '../contexts/AdaptersContext';
+import { useCallController } from '../contexts/CallControllerContext';
 import { useCampaign } from '../contexts/CampaignContext';
 import { showToast } from '../stores/feedbackStore';
 import { toCalendarDate } from '../utils/dates';
@@ -12,12 +13,14 @@ import { useEnqueueWrites } from './useWrites';
  *
  * - `attemptId`, `contactId`, `name`, `askCents?`, `openPledge?`, `isDoNotCall?`, `suggestedOutcome?`
  * - `saved?`: the result that is being corrected, and `storedNotes?`: the notes that the server has
+ * - `hasSharedNotes?`: the notes are the attempt's shared ones, not a value of the form
  * - `resultFields`: the `ResultInput` fields that the form does not edit
  * - `precedingWrites?`: the writes that the result depends on
  */
 export function useResultForm(target, draftKey) {
   const { timeZone } = useCampaign();
   const { haptics } = useAdapters();
+  const { sharedNotes } = useCallController();
   const enqueueWrites = useEnqueueWrites();
   const [edits, saveEdits] = useDraft(draftKey);
   const [validatedAt, setValidatedAt] = useState(null);
@@ -30,8 +33,12 @@ export function useResultForm(target, draftKey) {
   const values = { ...getInitialValues({ ...target, openPledge, today }), ...edits };
   const validate = (now) => validateResult(values, { openPledge, savedCallbackAt: saved?.callbackAt, now });
 
-  function buildWrites() {
-    const result = { ...target.resultFields, ...buildResultFields(values, storedNotes) };
+  function buildWrites(unsentNotes) {
+    const result = {
+      ...target.resultFields,
+      ...buildResultFields(values, storedNotes),
+      ...(unsentNotes !== null && { notes: unsentNotes }),
+    };
     const writes = [
       ...precedingWrites,
       { type: 'saveResult', subject, payload: { attemptId, contactId, result } },
@@ -51,10 +58,13 @@ export function useResultForm(target, draftKey) {
     }
 
     isSavingRef.current = true;
-    if (!(await enqueueWrites(...buildWrites()))) {
+    // Acknowledged notes are not sent again, so that they cannot replace what a teammate types after them.
+    const unsentNotes = target.hasSharedNotes ? sharedNotes.getEditedText(attemptId) : null;
+    if (!(await enqueueWrites(...buildWrites(unsentNotes)))) {
       isSavingRef.current = false;
       return;
     }
+    if (unsentNotes !== null) sharedNotes.clearEdit(attemptId, unsentNotes);
     if (values.outcome === 'pledged') haptics.playSuccess();
     showToast({ tone: 'success', message: 'Saved' });
     onSaved();

@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useCallController, useCallState } from '../contexts/CallControllerContext';
+import { getDialerParams } from '../utils/activeCall';
 import { useCall } from './useCalls';
 import { useHome } from './useCampaigns';
 
 /**
- * Once per launch, reopens the Result of a call that was left without one: the call stored on the device,
+ * Once per launch, reopens a call that was left without a result: the call stored on the device,
  * or else the one that the server reports.
  */
 export function useResumeAttempt() {
@@ -27,10 +28,6 @@ export function useResumeAttempt() {
     const { activeCall } = controller.store.getState();
     if (activeCall || (isHomeCurrent && !attempt)) controller.markResumeChecked();
     if (!activeCall) return;
-    navigation.navigate('Dialer', {
-      sessionId: activeCall.sessionId,
-      callId: activeCall.call.id,
-      contactId: activeCall.call.contactId,
-    });
+    navigation.navigate('Dialer', getDialerParams(activeCall));
   }, [canResume, isFocused, isHomeCurrent, attempt, call, controller, navigation]);
 }

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useCallState } from '../contexts/CallControllerContext';
 import { useCampaign } from '../contexts/CampaignContext';
+import { useListening } from '../contexts/ListenControllerContext';
 import { showToast } from '../stores/feedbackStore';
 import { clearSessionLink, openSessionLink, openSessionUrl, useReminderStore } from '../stores/reminderStore';
 import { isLive } from '../utils/activeCall';
@@ -42,7 +43,8 @@ export function useLinkedSession() {
   const sessionLink = useSessionLink();
   const navigation = useNavigation();
   const campaign = useCampaign();
-  const isOnCall = useCallState((state) => isLive(state.activeCall));
+  const isListening = useListening() !== null;
+  const isOnCall = useCallState((state) => isLive(state.activeCall)) || isListening;
   const isInCampaign = sessionLink?.campaignId === campaign.id;
   // Switching campaigns would hang up the call.
   useLinkedCampaign(!isInCampaign && !isOnCall);

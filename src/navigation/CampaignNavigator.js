@@ -12,13 +12,17 @@ import { ContactSearchPage } from '../pages/Contacts/ContactSearchPage';
 import { DialerPage } from '../pages/Dialer/DialerPage';
 import { ResultPage } from '../pages/Dialer/ResultPage';
 import { ImportPage } from '../pages/Import/ImportPage';
+import { ListenerResultPage } from '../pages/Listen/ListenerResultPage';
+import { ListenPage } from '../pages/Listen/ListenPage';
 import { EditSessionPage } from '../pages/Sessions/EditSessionPage';
 import { NewSessionPage } from '../pages/Sessions/NewSessionPage';
 import { PastSessionsPage } from '../pages/Sessions/PastSessionsPage';
 import { SessionSummaryPage } from '../pages/Sessions/SessionSummaryPage';
 import { NotificationSettingsPage } from '../pages/Settings/NotificationSettingsPage';
+import { CallSettingsPage } from '../pages/Settings/CallSettingsPage';
 import { CampaignDetailsPage } from '../pages/Settings/CampaignDetailsPage';
 import { DeleteCampaignPage } from '../pages/Settings/DeleteCampaignPage';
+import { VerifyPhonePage } from '../pages/Settings/VerifyPhonePage';
 import { UnsentChangesPage } from '../pages/Sync/UnsentChangesPage';
 import { InviteMemberPage } from '../pages/Team/InviteMemberPage';
 import { TeamMemberPage } from '../pages/Team/TeamMemberPage';
@@ -48,6 +52,10 @@ export function CampaignNavigator() {
         <StackScreen name="SessionSummary" component={SessionSummaryPage} />
         <StackScreen name="Dialer" component={DialerPage} options={{ gestureEnabled: false }} />
         <StackScreen name="Result" component={ResultPage} />
+        <StackScreen name="Listen" component={ListenPage} />
+        <StackScreen name="ListenerResult" component={ListenerResultPage} />
+        <StackScreen name="CallSettings" component={CallSettingsPage} />
+        <StackScreen name="VerifyPhone" component={VerifyPhonePage} />
         <StackScreen name="Import" component={ImportPage} />
         <StackScreen name="NotificationSettings" component={NotificationSettingsPage} />
         <StackScreen name="UnsentChanges" component={UnsentChangesPage} />

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
-import { dialCall, hangUpAttempt } from '../api/services/attemptsApi';
+import { dialCall, hangUpAttempt, sendDigits, setCallerMuted } from '../api/services/attemptsApi';
+import { acknowledgeDisclosure, removeListener } from '../api/services/conferencesApi';
 import {
   createActiveCall,
   getActiveCallDraftKey,
@@ -7,14 +8,24 @@ import {
   isLive,
   mergeAttempt,
 } from '../utils/activeCall';
+import { getFullName } from '../utils/names';
 import { createCallAudioStore } from './createCallAudioStore';
 import { setDraft } from './createDraftStore';
+import { createSharedNotes } from './createSharedNotes';
 
-/** Returns the stored call of an earlier launch as ended, or null if there is none or its result is queued. */
+const CLOSING_WRITE_TYPES = ['saveResult', 'discardAttempt'];
+
+/**
+ * Returns the stored call of an earlier launch, or null if there is none or its result is queued. Only a call
+ * on the `phone` channel outlives the app; any other is returned as ended.
+ */
 function restoreActiveCall(draft, closedAttemptIds) {
   if (!draft || closedAttemptIds.has(draft.attemptId)) return null;
-  const hasLostAudio = isLive(draft) && draft.channel === 'app';
-  return { ...draft, phase: 'ended', isHangUpRequested: draft.isHangUpRequested || hasLostAudio };
+  if (!isLive(draft)) return { ...draft, phase: 'ended' };
+  // The response to the dial may have been lost with the app, so the server is asked in any case.
+  if (draft.channel === 'phone') return { ...draft, isAccepted: true };
+  const isAudioLost = draft.channel === 'app';
+  return { ...draft, phase: 'ended', isAudioLost, isHangUpRequested: isAudioLost };
 }
 
 /**
@@ -23,27 +34,35 @@ function restoreActiveCall(draft, closedAttemptIds) {
  * - `activeCall`: see `createActiveCall`
  * - `refusal`: `{ callId, code, details }` if the last dial was not allowed
  * - `completedCallIds`: the calls that got a result since the launch, in order
+ * - `passStartIndex`: the index in `completedCallIds` at which the Dialer's latest pass began
  * - `canResume`: true until a call is opened or `markResumeChecked` is called
  */
-export function createCallController({ adapters, campaignId, workspace: { draftStore, writeQueue } }) {
+export function createCallController({ adapters, campaignId, workspace }) {
+  const { draftStore, writeQueue } = workspace;
   const draftKey = getActiveCallDraftKey(campaignId);
   const closedAttemptIds = new Set(
-    writeQueue.store.getState().writes.map(({ payload }) => payload.attemptId),
+    writeQueue.store
+      .getState()
+      .writes.filter(({ type }) => CLOSING_WRITE_TYPES.includes(type))
+      .map(({ payload }) => payload.attemptId),
   );
   const audioStore = createCallAudioStore(adapters.callAudio);
+  const sharedNotes = createSharedNotes({ campaignId, workspace });
   const store = createStore(() => ({
     activeCall: restoreActiveCall(draftStore.getState().drafts[draftKey], closedAttemptIds),
     refusal: null,
     completedCallIds: [],
+    passStartIndex: 0,
     canResume: true,
   }));
+  let lastDigitRequest = Promise.resolve();
 
   const getActiveCall = () => store.getState().activeCall;
   const isCurrent = (attemptId) => getActiveCall()?.attemptId === attemptId;
   const isCurrentAndLive = (attemptId) => isCurrent(attemptId) && isLive(getActiveCall());
   const updateActiveCall = (changes) => setActiveCall({ ...getActiveCall(), ...changes });
   // If this request is lost, `applyAttempt` repeats it. Saving or discarding the attempt also hangs up.
-  const sendHangUp = (attemptId) => hangUpAttempt(attemptId).catch(() => {});
+  const sendHangUp = (attemptId) => hangUpAttempt(attemptId).then(mergeIfCurrent, () => {});
 
   function setActiveCall(activeCall, otherState) {
     if (isLive(getActiveCall()) && !isLive(activeCall)) audioStore.getState().disconnect();
@@ -51,13 +70,23 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
     setDraft(draftStore, draftKey, activeCall ?? undefined);
   }
 
+  function mergeIfCurrent(attempt) {
+    if (!isCurrent(attempt.id)) return;
+    setActiveCall(mergeAttempt(getActiveCall(), attempt));
+    sharedNotes.applyAttempt(attempt);
+  }
+
   function openCall(activeCall) {
+    sharedNotes.retainAttempt(activeCall.attemptId);
     setActiveCall(activeCall, { refusal: null, canResume: false });
   }
 
   function closeCall(otherState) {
-    const { attemptId } = getActiveCall();
+    const { attemptId, isAccepted } = getActiveCall();
     closedAttemptIds.add(attemptId);
+    // Without an attempt on the server, an edit could never be sent.
+    if (!isAccepted) sharedNotes.clearEdit(attemptId, sharedNotes.getEditedText(attemptId));
+    sharedNotes.retainAttempt(null);
     setActiveCall(null, otherState);
     setDraft(draftStore, getResultDraftKey(attemptId), undefined);
   }
@@ -71,13 +100,13 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
     sendHangUp(getActiveCall().attemptId);
   }
 
-  /** Ends the call on the device at once, without waiting for the server. */
-  function hangUp() {
+  /** Ends the call on the device at once. Resolves when the request to the server has finished or failed. */
+  async function hangUp({ isAudioLost = false } = {}) {
     if (!isLive(getActiveCall())) return;
     const { attemptId, connectedAt, isAccepted } = getActiveCall();
     const durationSec = connectedAt && Math.max(0, Math.round((Date.now() - Date.parse(connectedAt)) / 1000));
-    updateActiveCall({ phase: 'ended', isHangUpRequested: true, durationSec });
-    if (isAccepted) sendHangUp(attemptId);
+    updateActiveCall({ phase: 'ended', isHangUpRequested: true, isAudioLost, durationSec });
+    if (isAccepted) await sendHangUp(attemptId);
   }
 
   /** The previous attempt is still live on the server if its hang-up was lost and its result is not sent yet. */
@@ -92,9 +121,11 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
   }
 
   async function connectCaller({ attemptId, channel }, phone, audio) {
+    // The server rings the user's phone.
+    if (channel === 'phone') return;
     try {
       if (channel === 'device') await adapters.phoneDialer.openDialer(phone);
-      else await audioStore.getState().connect(audio, hangUp);
+      else await audioStore.getState().connect(audio, () => hangUp({ isAudioLost: true }));
       if (!isLive(getActiveCall())) audioStore.getState().disconnect();
     } catch {
       if (isCurrentAndLive(attemptId)) failCall(channel === 'device' ? 'dialer_failed' : 'audio_failed');
@@ -103,16 +134,20 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
 
   function applyAttempt(attempt) {
     if (!isCurrent(attempt.id)) return;
-    setActiveCall(mergeAttempt(getActiveCall(), attempt));
+    mergeIfCurrent(attempt);
     if (getActiveCall().isHangUpRequested && !attempt.endedAt) sendHangUp(attempt.id);
   }
 
-  /** Has no effect while there is an active call. Resolves to the refusal, if the dial was not allowed. */
-  async function dial({ call, phone, channel, sessionId, isOutsideHoursConfirmed }) {
+  /**
+   * Has no effect while there is an active call. Resolves to the refusal, if the dial was not allowed.
+   * The shared notes start as `initialNotes`.
+   */
+  async function dial({ call, phone, channel, sessionId, isOutsideHoursConfirmed, initialNotes }) {
     if (getActiveCall()) return null;
     const activeCall = createActiveCall({ call, e164: phone.e164, channel, sessionId });
     const { attemptId, e164 } = activeCall;
     openCall(activeCall);
+    if (initialNotes) sharedNotes.editText(attemptId, initialNotes, getFullName(call.contact));
 
     const hasMicrophone = channel !== 'app' || (await adapters.callAudio.requestMicrophone());
     if (!isCurrentAndLive(attemptId)) return null;
@@ -138,28 +173,61 @@ export function createCallController({ adapters, campaignId, workspace: { draftS
     return store.getState().refusal;
   }
 
+  /** Sends `digit` after the earlier ones, and adds it to `sentDigits`. Rejects with a `RequestError`. */
+  async function sendDigit(digit) {
+    const { attemptId } = getActiveCall();
+    const request = lastDigitRequest.then(() => sendDigits(attemptId, digit));
+    lastDigitRequest = request.catch(() => {});
+    await request;
+    if (isCurrent(attemptId)) updateActiveCall({ sentDigits: getActiveCall().sentDigits + digit });
+  }
+
   return {
     store,
     audioStore,
+    sharedNotes,
+    sendDigit,
     dial,
     hangUp,
     applyAttempt,
     isAttemptClosed: (attemptId) => closedAttemptIds.has(attemptId),
     clearRefusal: () => store.setState({ refusal: null }),
     markResumeChecked: () => store.setState({ canResume: false }),
+    setPassStartIndex: (passStartIndex) => store.setState({ passStartIndex }),
     /** Opens the result of a failed call. */
     acknowledgeFailure: () => updateActiveCall({ phase: 'ended' }),
+
+    // These three reject with a `RequestError`.
+    setCallerMuted: (isMuted) => setCallerMuted(getActiveCall().attemptId, isMuted).then(applyAttempt),
+    removeListener: (userId) => removeListener(getActiveCall().attemptId, userId).then(applyAttempt),
+    acknowledgeDisclosure: (listenerIds) =>
+      acknowledgeDisclosure(getActiveCall().attemptId, listenerIds).then(applyAttempt),
+
+    /** Returns a function that stops the audio and the shared notes. */
+    start() {
+      sharedNotes.retainAttempt(getActiveCall()?.attemptId ?? null);
+      const stopSharedNotes = sharedNotes.start();
+      return () => {
+        stopSharedNotes();
+        audioStore.getState().disconnect();
+      };
+    },
 
     /** Opens the result of `call` without dialing. */
     logCall({ call, e164, sessionId }) {
       if (!getActiveCall()) openCall(createActiveCall({ call, e164, sessionId, channel: 'logged' }));
     },
 
-    /** Opens the result of an `attempt` that only the server knows. It may be live on another phone. */
+    /**
+     * Opens an `attempt` that only the server knows. A call on the `phone` channel continues; any other opens
+     * its result, and may be live on another device.
+     */
     adoptAttempt(attempt, call) {
       const { id: attemptId, e164, channel, sessionId, startedAt } = attempt;
       const activeCall = createActiveCall({ call, e164, channel, sessionId });
-      openCall(mergeAttempt({ ...activeCall, attemptId, startedAt, phase: 'ended' }, attempt));
+      const phase = channel === 'phone' ? attempt.state : 'ended';
+      openCall(mergeAttempt({ ...activeCall, attemptId, startedAt, phase }, attempt));
+      sharedNotes.applyAttempt(attempt);
     },
 
     /** Closes the attempt. With `isCallCompleted`, its call is not offered again in the current pass. */

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { createLiveChannel } from '../api/createLiveChannel';
 import { subscribeToReconnect } from './connectionStore';
 import { createDraftStore } from './createDraftStore';
 import { createWriteQueue } from './createWriteQueue';
@@ -32,6 +33,7 @@ export function createWorkspace({ userId, token }) {
     draftStore,
     writeQueue,
     queryPersistence,
+    liveChannel: createLiveChannel(),
     restore: () =>
       Promise.all([writeQueue.restore(), draftStore.persist.rehydrate(), queryPersistence.restore()]),
 

@@ -49,6 +49,11 @@ export const WRITE_TYPES = {
       else removeCall(queryClient, attempt.campaignId, attempt.callId);
     },
   },
+  // { attemptId, text, clientId }
+  saveNotes: {
+    getRecordKey: getAttemptKey,
+    send: ({ attemptId, text, clientId }) => attemptsApi.uploadNotes(attemptId, { text, clientId }),
+  },
   // { attemptId, callId }
   discardAttempt: {
     getRecordKey: getAttemptKey,

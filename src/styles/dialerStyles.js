@@ -1,7 +1,7 @@
 import { createThemedStyles } from './createThemedStyles';
 import { SPACING } from './theme';
 
-const CONTROL_SIZE = 64;
+const CONTROL_SIZE = 60;
 
 export const useDialerStyles = createThemedStyles(({ colors }) => ({
   centeredText: { textAlign: 'center' },
@@ -26,8 +26,9 @@ export const useDialerStyles = createThemedStyles(({ colors }) => ({
   sideAction: { paddingHorizontal: SPACING.md + 2 },
   mainAction: { flexGrow: 1, paddingHorizontal: SPACING.md },
 
+  followRow: { marginTop: -SPACING.sm },
   controls: { flexDirection: 'row', justifyContent: 'space-evenly' },
-  control: { minWidth: 80, alignItems: 'center', gap: SPACING.xs + 2 },
+  control: { minWidth: 68, alignItems: 'center', gap: SPACING.xs + 2 },
   controlCircle: {
     width: CONTROL_SIZE,
     height: CONTROL_SIZE,

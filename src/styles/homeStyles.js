@@ -8,7 +8,8 @@ export const useHomeStyles = createThemedStyles(({ colors }) => ({
   heroDivider: { height: 1, marginVertical: SPACING.xs, backgroundColor: colors.onPrimaryTint },
   heroTotals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, rowGap: SPACING.sm },
   heroTotal: { flexGrow: 1, minWidth: '40%' },
-  liveCall: { gap: 2 },
+  liveCallLayout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  liveCall: { flexGrow: 1, flexBasis: 160, gap: 2 },
   liveDot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.onPrimary },
   timer: { fontVariant: ['tabular-nums'] },
 }));

@@ -7,12 +7,37 @@ import { getPreferredPhone } from './phones';
 const LIVE_PHASES = ['connecting', 'ringing', 'connected'];
 const UNANSWERED_REASONS = ['no_answer', 'busy', 'invalid_number'];
 
+/** The app cannot observe a call on the phone's own dialer, so `connected` has a label for that channel. */
+export const PHASE_LABELS = {
+  connecting: 'Connecting…',
+  ringing: 'Ringing…',
+  connected: 'On your phone',
+  ended: 'Call ended',
+  failed: 'Call failed',
+};
+
 export const getResultDraftKey = (id) => `result:${id}`;
 
 export const getActiveCallDraftKey = (campaignId) => `active-call:${campaignId}`;
 
 export function isLive(activeCall) {
   return LIVE_PHASES.includes(activeCall?.phase);
+}
+
+/** Returns true for the channels whose calls pass through the server: `app`, and `phone` ("Ring my phone"). */
+export const isServerChannel = (channel) => channel === 'app' || channel === 'phone';
+
+export const hasTimer = ({ phase, channel }) => phase === 'connected' && isServerChannel(channel);
+
+/** Returns the route parameters that open the Dialer on `activeCall`. */
+export function getDialerParams({ sessionId, call }) {
+  return { sessionId, callId: call.id, contactId: call.contactId };
+}
+
+/** The audio also ends with every normal call. It was lost if the server then knows of no other cause. */
+export function isDropped({ endReason, isAudioLost }, isOnline) {
+  if (endReason === 'dropped') return true;
+  return isAudioLost && (endReason === null ? !isOnline : endReason === 'caller_hangup');
 }
 
 /** `sessionId` is the session that the Dialer continues with after the result, if any. */
@@ -27,6 +52,10 @@ export function createActiveCall({ call, e164, channel, sessionId = null }) {
     isAccepted: false,
     isHangUpRequested: false,
     isMachineDetected: false,
+    isAudioLost: false,
+    isCallerMuted: false,
+    listeners: [],
+    sentDigits: '',
     startedAt: new Date().toISOString(),
     connectedAt: null,
     durationSec: null,
@@ -39,7 +68,7 @@ export function createActiveCall({ call, e164, channel, sessionId = null }) {
 export function mergeAttempt(activeCall, attempt) {
   // The timer runs on the device's clock, which can differ from the server's.
   const clockOffsetMs = Date.parse(activeCall.startedAt) - Date.parse(attempt.startedAt);
-  const isDurationMeasured = attempt.channel === 'app' && attempt.connectedAt && attempt.endedAt;
+  const isDurationMeasured = isServerChannel(attempt.channel) && attempt.connectedAt && attempt.endedAt;
   // Audio cannot join a call that has already ended, and then the server knows the real cause.
   const isFailureExplained = activeCall.phase === 'failed' && UNANSWERED_REASONS.includes(attempt.endReason);
   return {
@@ -48,6 +77,8 @@ export function mergeAttempt(activeCall, attempt) {
     errorCode: isFailureExplained ? null : activeCall.errorCode,
     isAccepted: true,
     isMachineDetected: attempt.isMachineDetected,
+    isCallerMuted: attempt.isCallerMuted,
+    listeners: attempt.listeners,
     connectedAt:
       attempt.connectedAt && new Date(Date.parse(attempt.connectedAt) + clockOffsetMs).toISOString(),
     durationSec: activeCall.durationSec ?? (isDurationMeasured ? attempt.durationSec : null),
@@ -59,8 +90,8 @@ export function mergeAttempt(activeCall, attempt) {
 export function suggestOutcome({ channel, connectedAt, endReason, errorCode, isMachineDetected }) {
   if (endReason === 'invalid_number') return 'wrong_number';
   if (isMachineDetected) return 'voicemail';
-  const hasFailed = Boolean(errorCode) || endReason === 'error';
-  return channel === 'app' && !connectedAt && !hasFailed ? 'no_answer' : null;
+  const hasFailed = Boolean(errorCode) || endReason === 'error' || endReason === 'dropped';
+  return isServerChannel(channel) && !connectedAt && !hasFailed ? 'no_answer' : null;
 }
 
 /** Returns the first usable number of `contact` after `e164`, or undefined. */

@@ -23,6 +23,12 @@ const ERROR_MESSAGES = {
   outside_calling_hours: "It's outside calling hours for this person.",
   caller_busy: "You're still on another call. End it first.",
   contact_busy: 'Someone else on your team is on a call with this person.',
+  principal_busy: "Someone else is making this principal's calls right now. Try again when their call ends.",
+  destination_not_allowed:
+    "The campaign's line can't call this number. It may be a premium number, or in a country that isn't turned on.",
+  phone_unverified: 'Verify your own number to use Ring my phone.',
+  call_ended: 'This call has already ended.',
+  call_not_connected: "The call hasn't been answered yet.",
   duplicate_phone: 'Someone in this campaign already has that number.',
   result_conflict: 'A different result was already saved for this call.',
   call_not_in_session: 'This call is no longer in a session.',
@@ -52,10 +58,15 @@ export const FIELD_MESSAGES = {
   expired_code: 'That code has expired. Ask for a new one.',
 };
 
+export function describeWait(retryAfterSec) {
+  const minuteCount = Math.ceil(retryAfterSec / 60);
+  return minuteCount > 90 ? pluralize(Math.ceil(minuteCount / 60), 'hour') : pluralize(minuteCount, 'minute');
+}
+
 /** Returns the user's words for a `RequestError` or a write's `refusal`. */
 export function describeError({ code, details }) {
   if (code !== 'rate_limited') return ERROR_MESSAGES[code] ?? DEFAULT_MESSAGE;
-  return `Too many tries. Wait ${pluralize(Math.ceil(details.retryAfterSec / 60), 'minute')} and try again.`;
+  return `Too many tries. Wait ${describeWait(details?.retryAfterSec ?? 60)} and try again.`;
 }
 
 /** Returns the user's words for the code that the server reported for the field `fieldName`. */

@@ -31,12 +31,27 @@ export function buildActiveCallTarget(activeCall) {
     attemptId,
     description: describeActiveCall(activeCall),
     suggestedOutcome: suggestOutcome(activeCall),
+    hasSharedNotes: activeCall.channel !== 'logged',
     resultFields: {
       callId: call.id,
       startedAt,
       e164,
       ...(durationSec !== null && { durationSec: Math.min(durationSec, MAX_DURATION_SEC) }),
     },
+  };
+}
+
+/** For another user's `attempt`, which may be live or already have a result. `writes` are the unsent writes. */
+export function buildListenerTarget({ attempt, call, writes }) {
+  const { id: attemptId, callId, startedAt, callerName, endedAt, outcome } = attempt;
+  return {
+    ...getContactFields(call.contact, call),
+    attemptId,
+    description: callerName ? `With ${callerName}` : 'Call',
+    suggestedOutcome: endedAt ? suggestOutcome(attempt) : null,
+    hasSharedNotes: true,
+    ...(outcome && { saved: attempt, storedNotes: attempt.notes }),
+    resultFields: { callId, startedAt, revision: getNextRevision(attemptId, attempt.revision, writes) },
   };
 }
 

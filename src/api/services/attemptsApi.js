@@ -9,7 +9,8 @@ export const dialCall = (callId, data) => sendRequest('post', `/calls/${callId}/
 export const fetchAttempt = (attemptId) => sendRequest('get', `/attempts/${attemptId}`);
 
 /** @returns {Promise<Schemas['Attempt'][]>} */
-export const fetchContactAttempts = (contactId) => fetchAllPages(`/contacts/${contactId}/attempts`);
+export const fetchContactAttempts = (contactId) =>
+  fetchAllPages(`/contacts/${contactId}/attempts`, { params: { includeUnsaved: true } });
 
 export const hangUpAttempt = (attemptId) => sendRequest('post', `/attempts/${attemptId}/hang-up`);
 
@@ -17,3 +18,16 @@ export const discardAttempt = (attemptId) => sendRequest('post', `/attempts/${at
 
 /** @param {Schemas['ResultInput']} data */
 export const saveResult = (attemptId, data) => sendRequest('put', `/attempts/${attemptId}/result`, { data });
+
+export const sendDigits = (attemptId, digits) =>
+  sendRequest('post', `/attempts/${attemptId}/digits`, { data: { digits } });
+
+/** @returns {Promise<Schemas['Attempt']>} */
+export const setCallerMuted = (attemptId, isMuted) =>
+  sendRequest('put', `/attempts/${attemptId}/mute`, { data: { isMuted } });
+
+/** @param {Schemas['NotesInput']} data */
+export const uploadNotes = (attemptId, data) => sendRequest('put', `/attempts/${attemptId}/notes`, { data });
+
+/** @returns {Promise<Schemas['NoteSnapshot'][]>} */
+export const fetchNoteHistory = (attemptId) => fetchAllPages(`/attempts/${attemptId}/note-history`);

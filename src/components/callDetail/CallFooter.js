@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useCallState } from '../../contexts/CallControllerContext';
 import { useIsOnline } from '../../stores/connectionStore';
 import { FooterNote } from '../callList/FooterNote';
 import { Button } from '../common/Button';
 
-function getBlockedReason(contact, phone, isOnline) {
+function getBlockedReason(contact, phone, isOnline, activeCall) {
   if (contact.doNotCall) return `${contact.firstName} is on the do-not-call list.`;
   if (!phone) return 'No working number. Add or correct one above.';
+  if (activeCall) return `Finish your call with ${activeCall.call.contact.firstName} first.`;
   return isOnline ? null : 'No connection';
 }
 
@@ -15,7 +17,8 @@ function getBlockedReason(contact, phone, isOnline) {
 export function CallFooter({ call, phone }) {
   const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const blockedReason = getBlockedReason(call.contact, phone, useIsOnline());
+  const activeCall = useCallState((state) => state.activeCall);
+  const blockedReason = getBlockedReason(call.contact, phone, useIsOnline(), activeCall);
 
   function openDialer() {
     const { sessionId, id: callId, contactId } = call;

@@ -8,7 +8,14 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { SetupPage } from './SetupPage';
 
-export function CallerIdCodeStep({ phoneText, onConfirm, onCallAgain, onChangeNumber, onFinish }) {
+export function CallerIdCodeStep({
+  title = 'Caller ID',
+  phoneText,
+  onConfirm,
+  onCallAgain,
+  onChangeNumber,
+  onFinish,
+}) {
   const { form, submit, isSubmitting } = useRequestForm({
     defaultValues: { code: '' },
     sendValues: ({ code }) => onConfirm(code),
@@ -16,7 +23,7 @@ export function CallerIdCodeStep({ phoneText, onConfirm, onCallAgain, onChangeNu
 
   return (
     <SetupPage
-      title="Caller ID"
+      title={title}
       footer={
         <>
           <FormErrorNotice control={form.control} />

@@ -9,13 +9,14 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { SPACING } from '../../styles/theme';
+import { CallBar } from '../dialer/CallBar';
 import { ConnectionBanner } from './ConnectionBanner';
 import { PageHeader } from './PageHeader';
 import { ToastBar } from './ToastBar';
 
 /**
- * The frame of every page: safe areas, header, connection banner, content, toast and `footer`, which
- * holds the main action and stays above the keyboard. Other props go to `PageHeader`.
+ * The frame of every page: safe areas, call bar, header, connection banner, content, toast and `footer`,
+ * which holds the main action and stays above the keyboard. Other props go to `PageHeader`.
  * With `isScrollable={false}`, `children` fill the space without padding and scroll by themselves.
  */
 export function Page({ footer, isScrollable = true, scrollRef, onRefresh, children, ...headerProps }) {
@@ -32,8 +33,9 @@ export function Page({ footer, isScrollable = true, scrollRef, onRefresh, childr
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+      {campaign && <CallBar />}
       <PageHeader {...headerProps} />
-      {campaign && isFocused && <ConnectionBanner />}
+      {campaign && <ConnectionBanner />}
       <View style={styles.fill}>
         {isScrollable ? (
           <KeyboardAwareScrollView

@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 const LEADING_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
+  minimize: { icon: 'chevron-down', label: 'Minimize' },
   menu: { icon: 'menu', label: 'Open menu' },
 };
 

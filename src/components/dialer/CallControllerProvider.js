@@ -2,30 +2,40 @@ import { useEffect, useState } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { CallControllerContext } from '../../contexts/CallControllerContext';
 import { useCampaign } from '../../contexts/CampaignContext';
+import { ListenControllerContext } from '../../contexts/ListenControllerContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useAttemptSync } from '../../hooks/useAttemptSync';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeviceCallReturn } from '../../hooks/useDeviceCallReturn';
+import { useListenSync } from '../../hooks/useListenSync';
 import { createCallController } from '../../stores/createCallController';
+import { createListenController } from '../../stores/createListenController';
 
 function ActiveCallSync() {
   useAttemptSync();
   useDeviceCallReturn();
+  useListenSync();
   return null;
 }
 
-/** Keeps the campaign's active call running and current, whichever page is open. */
+/** Keeps the campaign's active call and listen-in running and current, whichever page is open. */
 export function CallControllerProvider({ children }) {
   const adapters = useAdapters();
   const workspace = useWorkspace();
   const { id: campaignId } = useCampaign();
+  const { id: userId } = useCurrentUser();
   const [controller] = useState(() => createCallController({ adapters, campaignId, workspace }));
+  const [listenController] = useState(() => createListenController({ adapters, userId, workspace }));
 
-  useEffect(() => () => controller.audioStore.getState().disconnect(), [controller]);
+  useEffect(() => controller.start(), [controller]);
+  useEffect(() => listenController.start(), [listenController]);
 
   return (
     <CallControllerContext value={controller}>
-      <ActiveCallSync />
-      {children}
+      <ListenControllerContext value={listenController}>
+        <ActiveCallSync />
+        {children}
+      </ListenControllerContext>
     </CallControllerContext>
   );
 }

@@ -1,45 +1,82 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCallController } from '../../contexts/CallControllerContext';
+import { useIsOnline } from '../../stores/connectionStore';
+import { showErrorToast } from '../../stores/feedbackStore';
 import { useDialerStyles } from '../../styles/dialerStyles';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { describeError } from '../../utils/errorMessages';
+import { KeypadSheet } from './KeypadSheet';
+import { RoundControl } from './RoundControl';
 
-const ICON_SIZE = 26;
-
-function ToggleControl({ label, icon, isOn, onChange }) {
-  const styles = useDialerStyles();
+function AppAudioControls() {
+  const { isMuted, isSpeakerOn, setMuted, setSpeakerOn } = useStore(useCallController().audioStore);
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
-      style={styles.control}
-    >
-      <View style={[styles.controlCircle, isOn && styles.activeControlCircle]}>
-        <Icon name={icon} size={ICON_SIZE} color={isOn ? 'background' : 'text'} />
-      </View>
-      <AppText variant="secondary">{label}</AppText>
-    </Touchable>
+    <>
+      <RoundControl label="Mute" icon="mic-off" isOn={isMuted} onPress={() => setMuted(!isMuted)} />
+      <RoundControl
+        label="Speaker"
+        icon="volume-high"
+        isOn={isSpeakerOn}
+        onPress={() => setSpeakerOn(!isSpeakerOn)}
+      />
+    </>
   );
 }
 
-export function CallControls() {
+/** Shows only the state that the server has confirmed, so that the user is never wrongly told they are muted. */
+function ServerMuteControl({ isMuted, isDisabled }) {
+  const { setCallerMuted } = useCallController();
+  return (
+    <RoundControl
+      label="Mute"
+      icon="mic-off"
+      isOn={isMuted}
+      isDisabled={isDisabled}
+      onPress={() => setCallerMuted(!isMuted).catch(showErrorToast)}
+    />
+  );
+}
+
+function KeypadControl({ sentDigits, isDisabled }) {
+  const { sendDigit } = useCallController();
+  const [isOpen, setIsOpen] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  function pressDigit(digit) {
+    setErrorMessage(null);
+    sendDigit(digit).catch((error) => setErrorMessage(`${digit} wasn't sent. ${describeError(error)}`));
+  }
+
+  return (
+    <>
+      <RoundControl label="Keypad" icon="keypad" isDisabled={isDisabled} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <KeypadSheet
+          sentDigits={sentDigits}
+          errorMessage={errorMessage}
+          onPressDigit={pressDigit}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The controls of a call on the `app` or the `phone` channel. */
+export function CallControls({ activeCall: { channel, phase, isAccepted, isCallerMuted, sentDigits } }) {
   const styles = useDialerStyles();
-  const { audioStore, hangUp } = useCallController();
-  const { isMuted, isSpeakerOn, setMuted, setSpeakerOn } = useStore(audioStore);
+  const { hangUp } = useCallController();
+  const isOnline = useIsOnline();
   return (
     <View style={styles.controls}>
-      <ToggleControl label="Mute" icon="mic-off" isOn={isMuted} onChange={setMuted} />
-      <ToggleControl label="Speaker" icon="volume-high" isOn={isSpeakerOn} onChange={setSpeakerOn} />
-      <Touchable aria-label="End call" onPress={hangUp} style={styles.control}>
-        <View style={[styles.controlCircle, styles.endControlCircle]}>
-          <Icon name="call" size={ICON_SIZE} color="onPrimary" style={styles.endIcon} />
-        </View>
-        <AppText variant="secondary">End</AppText>
-      </Touchable>
+      {channel === 'app' ? (
+        <AppAudioControls />
+      ) : (
+        <ServerMuteControl isMuted={isCallerMuted} isDisabled={!isOnline || !isAccepted} />
+      )}
+      <KeypadControl sentDigits={sentDigits} isDisabled={!isOnline || phase !== 'connected'} />
+      <RoundControl label="End" aria-label="End call" isHangUp onPress={hangUp} />
     </View>
   );
 }

@@ -3,13 +3,14 @@ import { useCampaign } from '../../contexts/CampaignContext';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useResultForm } from '../../hooks/useResultForm';
 import { requestConfirmation } from '../../stores/feedbackStore';
-import { getNextPhone, getResultDraftKey } from '../../utils/activeCall';
+import { getNextPhone, getResultDraftKey, selectPhone } from '../../utils/activeCall';
 import { formatMoney } from '../../utils/money';
 import { getFullName } from '../../utils/names';
 import { formatPhone } from '../../utils/phones';
 import { canTryNextPhone } from '../../utils/resultForm';
 import { buildActiveCallTarget } from '../../utils/resultTargets';
 import { ResultForm } from '../result/ResultForm';
+import { DroppedNotice } from './DroppedNotice';
 
 function describeNextCall(call) {
   if (!call) return 'Next: session summary';
@@ -18,10 +19,10 @@ function describeNextCall(call) {
 }
 
 /** The Result of the active call. It is rendered within the Dialer, so that saving needs no navigation. */
-export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, onDiscard }) {
+export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, onDial, onDiscard }) {
   const { attemptId, call, channel, e164 } = activeCall;
   const { country } = useCampaign();
-  const { closeAttempt } = useCallController();
+  const { closeAttempt, sharedNotes } = useCallController();
   const form = useResultForm(buildActiveCallTarget(activeCall), getResultDraftKey(attemptId));
   const nextPhone = canTryNextPhone(form.values.outcome) && getNextPhone(call.contact, e164);
 
@@ -29,13 +30,18 @@ export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, 
     const hasNothingToLose = channel === 'logged' && !form.isEdited;
     const options = {
       title: 'Close without a result?',
-      message: `Nothing will be saved for this call with ${getFullName(call.contact)}.`,
+      message: `No result will be saved for this call with ${getFullName(call.contact)}.`,
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,
     };
     if (hasNothingToLose || (await requestConfirmation(options))) await onDiscard(e164);
   });
+
+  async function redial() {
+    const notes = sharedNotes.getText(attemptId);
+    if (await onDiscard(e164)) await onDial(call, selectPhone(call.contact, e164), notes);
+  }
 
   function showNextPhone() {
     onKeepCall(call, nextPhone.e164);
@@ -46,6 +52,7 @@ export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, 
     <ResultForm
       form={form}
       title="How did it go?"
+      notice={<DroppedNotice activeCall={activeCall} onRedial={redial} />}
       caption={isInSession && describeNextCall(nextCall)}
       saveAction={{
         label: isInSession ? 'Save & next' : 'Save',

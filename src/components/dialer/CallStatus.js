@@ -1,15 +1,11 @@
 import { useNow } from '../../hooks/useNow';
 import { useDialerStyles } from '../../styles/dialerStyles';
+import { hasTimer, PHASE_LABELS } from '../../utils/activeCall';
 import { formatTimer } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 
 const TIMER_INTERVAL_MS = 1000;
-const PHASE_LABELS = {
-  connecting: 'Connecting…',
-  ringing: 'Ringing…',
-  connected: 'On your phone',
-  failed: 'Call failed',
-};
+const PHASE_COLORS = { failed: 'danger', ended: 'textSecondary' };
 
 function CallTimer({ connectedAt }) {
   const styles = useDialerStyles();
@@ -21,18 +17,19 @@ function CallTimer({ connectedAt }) {
   );
 }
 
-/** The app cannot observe a call on the phone's own dialer, so that call has no timer. */
-export function CallStatus({ activeCall: { phase, channel, connectedAt } }) {
+/** The app cannot observe a call on the phone's own dialer, so that call has `deviceLabel` and no timer. */
+export function CallStatus({ activeCall, deviceLabel = PHASE_LABELS.connected }) {
+  const { phase, connectedAt } = activeCall;
   const styles = useDialerStyles();
-  if (phase === 'connected' && channel === 'app') return <CallTimer connectedAt={connectedAt} />;
+  if (hasTimer(activeCall)) return <CallTimer connectedAt={connectedAt} />;
   return (
     <AppText
       aria-live="polite"
       variant="metric"
-      color={phase === 'failed' ? 'danger' : 'accent'}
+      color={PHASE_COLORS[phase] ?? 'accent'}
       style={styles.status}
     >
-      {PHASE_LABELS[phase]}
+      {phase === 'connected' ? deviceLabel : PHASE_LABELS[phase]}
     </AppText>
   );
 }

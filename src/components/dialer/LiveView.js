@@ -1,66 +1,56 @@
 import { useCallController } from '../../contexts/CallControllerContext';
-import { useBackInterceptor } from '../../hooks/useBackInterceptor';
-import { useDraft } from '../../hooks/useDraft';
-import { requestConfirmation } from '../../stores/feedbackStore';
-import { getResultDraftKey, selectPhone } from '../../utils/activeCall';
+import { selectPhone } from '../../utils/activeCall';
+import { getFullName } from '../../utils/names';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
-import { NotesCard } from '../result/NotesCard';
+import { SharedNotesCard } from '../notes/SharedNotesCard';
 import { CallBriefing } from './CallBriefing';
 import { CallControls } from './CallControls';
 import { CallStatus } from './CallStatus';
 import { ContactHeading } from './ContactHeading';
+import { DisclosurePrompt } from './DisclosurePrompt';
+import { ListenerBadge } from './ListenerBadge';
 import { OwnNumberNotice } from './OwnNumberNotice';
+import { PhoneCallNotice } from './PhoneCallNotice';
 import { TapGuard } from './TapGuard';
 
-/** Edits the notes of the Result form's draft. */
-function LiveNotes({ attemptId }) {
-  const [edits, saveEdits] = useDraft(getResultDraftKey(attemptId));
-  return (
-    <NotesCard isExpanded value={edits?.notes ?? ''} onChange={(notes) => saveEdits({ ...edits, notes })} />
-  );
-}
-
-/** The Dialer while a call connects, rings or is connected. */
-export function LiveView({ activeCall, call, title }) {
-  const { hangUp } = useCallController();
+/** The Dialer while a call connects, rings or is connected. Going back minimizes it, and the call goes on. */
+export function LiveView({ activeCall, call }) {
+  const { hangUp, removeListener } = useCallController();
+  const { attemptId, channel, e164, phase, listeners, isMachineDetected } = activeCall;
   const { contact } = call;
-  const isDeviceCall = activeCall.channel === 'device';
+  const isDeviceCall = channel === 'device';
+  const undisclosedListeners = listeners.filter((listener) => listener.isDisclosureRequired);
 
-  useBackInterceptor(true, async () => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'call',
-      title: isDeviceCall ? 'Finished with this call?' : 'End this call?',
-      message: `You're on a call with ${contact.firstName}. Your notes are kept for the result.`,
-      confirmLabel: isDeviceCall ? 'Log result' : 'End call',
-      cancelLabel: 'Stay on the call',
-      isDestructive: !isDeviceCall,
-    });
-    if (isConfirmed) hangUp();
-  });
-
+  const footer = (
+    <TapGuard>
+      {phase === 'connected' && undisclosedListeners.length > 0 && (
+        <DisclosurePrompt contact={contact} listeners={undisclosedListeners} />
+      )}
+      {isDeviceCall ? (
+        <Button label="Log result" trailingIcon="arrow-forward" onPress={hangUp} />
+      ) : (
+        <CallControls activeCall={activeCall} />
+      )}
+    </TapGuard>
+  );
   return (
     <Page
-      title={title}
-      footer={
-        <TapGuard>
-          {isDeviceCall ? (
-            <Button label="Log result" trailingIcon="arrow-forward" onPress={hangUp} />
-          ) : (
-            <CallControls />
-          )}
-        </TapGuard>
+      leading="minimize"
+      actions={
+        listeners.length > 0 && (
+          <ListenerBadge listeners={listeners} hasAudio={!isDeviceCall} onRemove={removeListener} />
+        )
       }
+      footer={footer}
     >
-      <ContactHeading
-        contact={contact}
-        details={[selectPhone(contact, activeCall.e164).label, contact.employer]}
-      >
+      <ContactHeading contact={contact} details={[selectPhone(contact, e164).label, contact.employer]}>
         <CallStatus activeCall={activeCall} />
       </ContactHeading>
       {isDeviceCall && <OwnNumberNotice />}
-      {activeCall.isMachineDetected && (
+      {channel === 'phone' && <PhoneCallNotice activeCall={activeCall} />}
+      {isMachineDetected && (
         <Notice
           tone="warning"
           icon="recording-outline"
@@ -69,7 +59,7 @@ export function LiveView({ activeCall, call, title }) {
         />
       )}
       <CallBriefing call={call} />
-      <LiveNotes attemptId={activeCall.attemptId} />
+      <SharedNotesCard attemptId={attemptId} contactName={getFullName(contact)} isExpanded />
     </Page>
   );
 }

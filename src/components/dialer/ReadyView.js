@@ -5,13 +5,16 @@ import { useCampaign } from '../../contexts/CampaignContext';
 import { useCallChannel } from '../../hooks/useCallChannel';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useDialerStyles } from '../../styles/dialerStyles';
+import { useLiveStyles } from '../../styles/liveStyles';
 import { selectPhone } from '../../utils/activeCall';
 import { formatPhone } from '../../utils/phones';
+import { LineNotice } from '../callSettings/LineNotice';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { CallBriefing } from './CallBriefing';
+import { ChannelButton } from './ChannelButton';
 import { ContactHeading } from './ContactHeading';
 import { LocalTime } from './LocalTime';
 import { OwnNumberNotice } from './OwnNumberNotice';
@@ -19,19 +22,23 @@ import { PhoneChoice } from './PhoneChoice';
 import { RefusalNotice } from './RefusalNotice';
 import { TapGuard } from './TapGuard';
 
-function ReadyActions({ phone, blockedReason, onCall, onLogResult, onSkip }) {
+function ReadyActions({ phone, channel, blockedReason, onCall, onLogResult, onSkip }) {
   const styles = useDialerStyles();
+  const liveStyles = useLiveStyles();
   const { country } = useCampaign();
   const phoneText = `${phone.isWrongNumber ? 'Marked as wrong' : phone.label} · ${formatPhone(phone, country)}`;
   return (
     <TapGuard>
-      <AppText
-        variant="secondary"
-        color={blockedReason || phone.isWrongNumber ? 'warning' : 'textSecondary'}
-        style={styles.centeredText}
-      >
-        {blockedReason ?? phoneText}
-      </AppText>
+      <View style={liveStyles.readyCaption}>
+        <AppText
+          variant="secondary"
+          color={blockedReason || phone.isWrongNumber ? 'warning' : 'textSecondary'}
+          style={blockedReason && liveStyles.blockedReason}
+        >
+          {blockedReason ?? phoneText}
+        </AppText>
+        {!blockedReason && <ChannelButton channel={channel} />}
+      </View>
       <View style={styles.actionRow}>
         {onSkip && <Button label="Skip" variant="secondary" onPress={onSkip} style={styles.sideAction} />}
         <Button label="Log result" variant="secondary" onPress={onLogResult} style={styles.sideAction} />
@@ -72,6 +79,7 @@ export function ReadyView({ call, title, initialE164, dialing, onSkip, onEndSess
       footer={
         <ReadyActions
           phone={phone}
+          channel={channel}
           blockedReason={getBlockedReason()}
           onCall={() => dialing.dial(call, phone)}
           onLogResult={() => dialing.logCall(call, phone)}
@@ -92,6 +100,7 @@ export function ReadyView({ call, title, initialE164, dialing, onSkip, onEndSess
       )}
       {refusal && !isDoNotCall && <RefusalNotice refusal={refusal} onEndOtherCall={dialing.endOtherCall} />}
       {channel === 'device' && !isDoNotCall && <OwnNumberNotice needsCallerId={needsCallerId} />}
+      {channel === 'phone' && <LineNotice />}
       <CallBriefing call={call} />
       {contact.phones.length > 1 && (
         <PhoneChoice phones={contact.phones} selectedE164={phone.e164} onSelect={setSelectedE164} />

@@ -1,10 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { describeError } from '../../utils/errorMessages';
+import { useCallController } from '../../contexts/CallControllerContext';
+import { describeError, describeWait } from '../../utils/errorMessages';
 import { Notice } from '../common/Notice';
 
 /** Says why the last dial was not allowed, with the action that resolves it. */
 export function RefusalNotice({ refusal, onEndOtherCall }) {
+  const navigation = useNavigation();
   const { systemSettings } = useAdapters();
+  const { clearRefusal } = useCallController();
   if (refusal.code === 'microphone_denied') {
     return (
       <Notice
@@ -16,11 +20,22 @@ export function RefusalNotice({ refusal, onEndOtherCall }) {
       />
     );
   }
-  const action =
-    refusal.code === 'caller_busy'
-      ? { label: 'End that call', onPress: () => onEndOtherCall(refusal.details.attemptId) }
-      : undefined;
+
+  function openPage(routeName) {
+    clearRefusal();
+    navigation.navigate(routeName);
+  }
+
+  const actions = {
+    caller_busy: { label: 'End that call', onPress: () => onEndOtherCall(refusal.details.attemptId) },
+    phone_unverified: { label: 'Verify my number', onPress: () => openPage('VerifyPhone') },
+    destination_not_allowed: { label: 'Change how you call', onPress: () => openPage('CallSettings') },
+  };
+  const message =
+    refusal.code === 'rate_limited'
+      ? `You've reached the limit on calls for now. Try again in ${describeWait(refusal.details.retryAfterSec)}.`
+      : describeError(refusal);
   return (
-    <Notice tone="danger" title="Can't call right now" message={describeError(refusal)} action={action} />
+    <Notice tone="danger" title="Can't call right now" message={message} action={actions[refusal.code]} />
   );
 }

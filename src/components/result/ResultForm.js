@@ -7,6 +7,7 @@ import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { Page } from '../common/Page';
 import { TapGuard } from '../dialer/TapGuard';
+import { SharedNotesCard } from '../notes/SharedNotesCard';
 import { FollowUpCard } from './FollowUpCard';
 import { NotesCard } from './NotesCard';
 import { OutcomePicker } from './OutcomePicker';
@@ -19,7 +20,7 @@ export function ResultForm({ form, title, notice, caption, saveAction, secondary
   const scrollRef = useRef(null);
   const amountRef = useRef(null);
   const callbackRef = useRef(null);
-  const { values, errors, setValues } = form;
+  const { target, values, errors, setValues } = form;
 
   // The previous result's "Saved" must not appear on a form that is not saved yet.
   useEffect(() => hideToast(), []);
@@ -58,7 +59,7 @@ export function ResultForm({ form, title, notice, caption, saveAction, secondary
 
   return (
     <Page title={title} leading="close" scrollRef={scrollRef} footer={footer}>
-      <ResultSummary target={form.target} openPledge={form.openPledge} />
+      <ResultSummary target={target} openPledge={form.openPledge} />
       {notice}
       <OutcomePicker value={values.outcome} onChange={(outcome) => setValues({ outcome })} />
       <FieldError message={errors.outcome} />
@@ -72,7 +73,11 @@ export function ResultForm({ form, title, notice, caption, saveAction, secondary
           <FollowUpCard form={form} />
         </View>
       )}
-      <NotesCard value={values.notes} onChange={(notes) => setValues({ notes })} />
+      {target.hasSharedNotes ? (
+        <SharedNotesCard attemptId={target.attemptId} contactName={target.name} />
+      ) : (
+        <NotesCard value={values.notes} onChange={(notes) => setValues({ notes })} />
+      )}
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useCampaign } from '../../contexts/CampaignContext';
-import { useCampaignSelection } from '../../hooks/useCampaigns';
+import { useCampaignSwitch } from '../../hooks/useCallExit';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { useTeamStyles } from '../../styles/teamStyles';
 import { AppText } from '../common/AppText';
@@ -15,7 +15,7 @@ export function OwnedCampaignList({ campaigns }) {
   const layoutStyles = useLayoutStyles();
   const navigation = useNavigation();
   const selectedCampaign = useCampaign();
-  const [, selectCampaign] = useCampaignSelection();
+  const switchCampaign = useCampaignSwitch();
   const buttonProps = { variant: 'secondary', isCompact: true };
 
   return campaigns.map(({ id, name }) => (
@@ -45,7 +45,7 @@ export function OwnedCampaignList({ campaigns }) {
           {...buttonProps}
           label="Open campaign"
           aria-label={`Open ${name}`}
-          onPress={() => selectCampaign(id)}
+          onPress={() => switchCampaign(id)}
         />
       )}
     </Card>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Page } from '../../components/common/Page';
 import { QueryView } from '../../components/common/QueryView';
 import { CallResultView } from '../../components/dialer/CallResultView';
@@ -12,16 +12,19 @@ import { useDialing } from '../../hooks/useDialing';
 import { usePassEnd } from '../../hooks/usePassEnd';
 import { useRequestedDial } from '../../hooks/useRequestedDial';
 import { useSessionStart } from '../../hooks/useSessionStart';
+import { getDialerParams } from '../../utils/activeCall';
 import { formatCount } from '../../utils/numbers';
 
 /**
  * Route parameters: `{ sessionId?, callId?, contactId?, e164?, isDialRequested? }`. Opens on `callId`, or on the
  * session's first callable call. After the last result it shows the session's summary, or goes back.
+ * While the user has an active call, it opens on that call whatever the parameters.
  */
-export function DialerPage({ navigation, route: { params } }) {
-  const { sessionId } = params;
+export function DialerPage({ navigation, route }) {
   const { clearRefusal } = useCallController();
   const activeCall = useCallState((state) => state.activeCall);
+  const [params] = useState(() => (activeCall ? getDialerParams(activeCall) : route.params));
+  const { sessionId } = params;
   const pass = useCallPass(params);
   const { query, nextCall, position, requestedE164, keepCall, skipCall } = pass;
   const dialing = useDialing(sessionId);
@@ -43,10 +46,10 @@ export function DialerPage({ navigation, route: { params } }) {
     return dialing.discardCall(activeCall);
   }
 
-  function dial(dialedCall, phone) {
+  function dial(dialedCall, phone, initialNotes) {
     // If the dial is refused, the call stays on screen with this number and the reason.
     keepCall(dialedCall, phone.e164);
-    return dialing.dial(dialedCall, phone);
+    return dialing.dial(dialedCall, phone, initialNotes);
   }
 
   function renderStep() {
@@ -60,7 +63,7 @@ export function DialerPage({ navigation, route: { params } }) {
       return (
         <FailedView activeCall={activeCall} call={call} title={title} onDial={dial} onDiscard={discardCall} />
       );
-    if (activeCall) return <LiveView activeCall={activeCall} call={call} title={title} />;
+    if (activeCall) return <LiveView activeCall={activeCall} call={call} />;
     return (
       <ReadyView
         key={call.id}
@@ -82,6 +85,7 @@ export function DialerPage({ navigation, route: { params } }) {
       isInSession={Boolean(sessionId)}
       nextCall={nextCall}
       onKeepCall={keepCall}
+      onDial={dial}
       onDiscard={discardCall}
     />
   );

@@ -29,6 +29,7 @@ export function SettingsPage({ navigation }) {
         {campaign && (
           <SettingsRow icon="notifications" title="Notifications" {...linkTo('NotificationSettings')} />
         )}
+        {campaign && <SettingsRow icon="call" title="How you call" {...linkTo('CallSettings')} />}
         <SettingsRow icon="shield-checkmark" title="Privacy" {...linkTo('Privacy')} />
       </ListGroup>
       {campaign && <CampaignSection />}
