@@ -33,7 +33,7 @@ export function createDefaultHandlers(records) {
 
   return {
     getHealth: () => ({ status: 'ok' }),
-    getCapabilities: () => ({ voicemailUnavailableReason: null, ...records.capabilities }),
+    getCapabilities: () => ({ hasTexting: true, voicemailUnavailableReason: null, ...records.capabilities }),
     listVoicemails: () => ({ items: records.voicemails, nextCursor: null }),
 
     signUp: () => undefined,

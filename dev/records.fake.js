@@ -158,6 +158,7 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
       isReminderEnabled: true,
       isReminderEmailEnabled: true,
       isCalendarEmailEnabled: true,
+      isTextReplyEnabled: true,
     },
     userPhone: { e164: null },
     line: { isOpen: false },

@@ -4,6 +4,7 @@ import { validator } from 'hono/validator';
 import { z } from 'zod';
 import { END_REASONS } from '../src/constants.js';
 import { createNotFoundError, createValidationError } from '../src/http/errors.js';
+import { createTextRoutes } from './createTextRoutes.js';
 import { createTestCampaign } from './demo/campaigns.js';
 import { getPageState } from './page/getPageState.js';
 import { renderPage } from './page/renderPage.js';
@@ -59,11 +60,13 @@ function filterByRecipient(items, fieldName, recipient) {
 }
 
 /** Returns the routes that show and control the fakes. They have no authentication. */
-export function createDevRoutes({ context, emails, pushes }) {
+export function createDevRoutes({ context, emails, kannel, pushes }) {
   const { clock, telephony } = context.adapters;
   const routes = new Hono();
 
-  routes.get('/', async ({ html }) => html(renderPage(await getPageState({ context, emails, pushes }))));
+  routes.get('/', async ({ html }) =>
+    html(renderPage(await getPageState({ context, emails, kannel, pushes }))),
+  );
   for (const [filePath, contentType] of Object.entries(STATIC_FILE_TYPES)) {
     routes.get(`/${filePath}`, async ({ body }) =>
       body(await readFile(new URL(filePath, import.meta.url)), 200, {
@@ -74,6 +77,7 @@ export function createDevRoutes({ context, emails, pushes }) {
 
   routes.get('/emails', ({ req, json }) => json(filterByRecipient(emails, 'to', req.query('to'))));
   routes.get('/pushes', ({ json }) => json(pushes));
+  routes.route('/texts', createTextRoutes(kannel));
   routes.get('/code-calls', ({ req, json }) =>
     json(filterByRecipient(telephony.codeCalls, 'e164', req.query('to'))),
   );

@@ -9,6 +9,7 @@ import { startServer } from '../src/startServer.js';
 import { createFakeClock } from './clock.fake.js';
 import { createDevRoutes } from './createDevRoutes.js';
 import { seedDemoCampaign } from './demo/campaigns.js';
+import { startFakeKannel } from './kannel.fake.js';
 import { startFakePushGateway } from './pushGateway.fake.js';
 import { startSmtpServer } from './startSmtpServer.js';
 import { createFakeTelephony } from './telephony.fake.js';
@@ -56,6 +57,8 @@ export async function startDevServer({
     cleanups.push(stopSmtpServer);
     const pushGateway = await startFakePushGateway();
     cleanups.push(pushGateway.stop);
+    const kannel = await startFakeKannel();
+    cleanups.push(kannel.stop);
 
     const config = createDevConfig({ databaseUrl, smtpUrl, pushGatewayUrl: pushGateway.url, host, port });
     const clock = createFakeClock({ database, logger });
@@ -64,11 +67,12 @@ export async function startDevServer({
     const adapters = {
       clock,
       telephony,
+      sms: kannel.sms,
       mailer: createSmtpMailer(config),
       pushSender: createPushGateway(config.pushGateway),
     };
     const { app, context } = createApp({ config, database, adapters, logger });
-    app.route('/dev', createDevRoutes({ context, emails, pushes: pushGateway.pushes }));
+    app.route('/dev', createDevRoutes({ context, emails, kannel, pushes: pushGateway.pushes }));
     if (isDemoSeeded) await seedDemoCampaign(context);
 
     const server = await startServer({ app, context }).catch(async (error) => {
@@ -82,6 +86,7 @@ export async function startDevServer({
 
     const url = `http://${host === ALL_INTERFACES_HOST ? LOOPBACK_HOST : host}:${server.port}`;
     config.voicemailBaseUrl = url;
+    kannel.serverUrl = url;
     return { url, port: server.port, stop, context, emails, ...adapters };
   } catch (error) {
     await stop();

@@ -44,6 +44,36 @@ const ASTERISK_VARIABLES = {
   ASTERISK_ICE_SERVERS: z.string().transform(parseJsonText).pipe(IceServersSchema).default([]),
 };
 
+const HttpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+// These passwords are written into URLs in kannel.conf.
+const KannelPasswordSchema = z
+  .string()
+  .regex(/^[\w-]{24,}$/, 'must have at least 24 letters, digits, _ or -');
+
+/** Texts are optional in the same way. */
+const KANNEL_VARIABLES = {
+  KANNEL_URL: HttpUrlSchema,
+  KANNEL_USERNAME: z.string().min(1).default('pledgeline'),
+  KANNEL_PASSWORD: KannelPasswordSchema,
+  KANNEL_CALLBACK_URL: HttpUrlSchema,
+  KANNEL_CALLBACK_PASSWORD: KannelPasswordSchema,
+  SMS_NUMBERS: z
+    .string()
+    .transform((text) => text.split(',').map((number) => number.trim()))
+    .pipe(z.array(z.e164('must be E.164 numbers, separated by commas'))),
+};
+
+function getKannelSettings(data) {
+  return {
+    url: data.KANNEL_URL,
+    username: data.KANNEL_USERNAME,
+    password: data.KANNEL_PASSWORD,
+    callbackUrl: data.KANNEL_CALLBACK_URL,
+    callbackPassword: data.KANNEL_CALLBACK_PASSWORD,
+    numbers: data.SMS_NUMBERS,
+  };
+}
+
 function getAsteriskSettings(data) {
   return {
     ariUrl: data.ASTERISK_ARI_URL,
@@ -58,7 +88,11 @@ function getAsteriskSettings(data) {
 /** Returns the configuration in `environment`. Throws an error that names each missing or invalid variable. */
 export function readConfig(environment) {
   const hasAsterisk = Object.keys(ASTERISK_VARIABLES).some((name) => environment[name] !== undefined);
-  const schema = hasAsterisk ? EnvironmentSchema.extend(ASTERISK_VARIABLES) : EnvironmentSchema;
+  const hasKannel = Object.keys(KANNEL_VARIABLES).some((name) => environment[name] !== undefined);
+  const schema = EnvironmentSchema.extend({
+    ...(hasAsterisk && ASTERISK_VARIABLES),
+    ...(hasKannel && KANNEL_VARIABLES),
+  });
   const { data, error } = schema.safeParse(environment);
   if (error) {
     const problems = error.issues.map(({ path: [name], message }) =>
@@ -79,5 +113,6 @@ export function readConfig(environment) {
     callCountries: data.CALL_COUNTRIES,
     logLevel: data.LOG_LEVEL,
     asterisk: hasAsterisk ? getAsteriskSettings(data) : undefined,
+    kannel: hasKannel ? getKannelSettings(data) : undefined,
   };
 }

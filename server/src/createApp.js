@@ -8,6 +8,7 @@ import { createLiveEvents } from './modules/live/createLiveEvents.js';
 import { createSocketHandler } from './modules/live/socket.js';
 import { subscribeCallHandlers } from './modules/live/subscribeCallHandlers.js';
 import { routes } from './modules/routes.js';
+import { createCallbackRoutes } from './modules/texts/createCallbackRoutes.js';
 
 /** Each of the `trustedProxyCount` proxies appends one address to X-Forwarded-For; earlier ones can be forged. */
 function getClientAddress(honoContext, { trustedProxyCount }) {
@@ -18,7 +19,7 @@ function getClientAddress(honoContext, { trustedProxyCount }) {
 
 /**
  * Creates the HTTP application. Returns it with the `context` that services and tasks receive.
- * `adapters` is `{ clock, mailer, pushSender, telephony }`. The last two are null if they are not configured.
+ * `adapters` is `{ clock, mailer, pushSender, sms, telephony }`. The last three are null if they are not configured.
  */
 export function createApp({ config, database, adapters, logger }) {
   const context = { config, database, adapters, logger, liveEvents: createLiveEvents({ database, logger }) };
@@ -35,6 +36,7 @@ export function createApp({ config, database, adapters, logger }) {
   });
   for (const route of routes) registerRoute(app, route);
   app.get('/live', createSocketHandler(context));
+  if (adapters.sms) app.route('/sms', createCallbackRoutes(context));
 
   let openApiDocument;
   app.get('/openapi.json', (honoContext) => honoContext.json((openApiDocument ??= createOpenApiDocument())));

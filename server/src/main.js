@@ -1,4 +1,5 @@
 import { createAsteriskTelephony } from './adapters/asterisk/createAsteriskTelephony.js';
+import { createKannelSms } from './adapters/kannelSms.js';
 import { createPushGateway } from './adapters/pushGateway.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { systemClock } from './adapters/systemClock.js';
@@ -23,6 +24,7 @@ async function runServer() {
     clock: systemClock,
     mailer: createSmtpMailer(config),
     pushSender: config.pushGateway ? createPushGateway(config.pushGateway) : null,
+    sms: config.kannel ? createKannelSms(config.kannel) : null,
     telephony: config.asterisk
       ? createAsteriskTelephony({ settings: config.asterisk, database, logger })
       : null,

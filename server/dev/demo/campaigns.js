@@ -10,6 +10,7 @@ import { issueAuthToken } from '../../src/modules/auth/authTokens.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
 import { syncReminders } from '../../src/modules/reminders/scheduling.js';
 import { insertCallHistory } from './insertCallHistory.js';
+import { insertThreads } from './insertThreads.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins.js';
 
 export const DEMO_TIME_ZONE = 'America/Chicago';
@@ -74,6 +75,7 @@ export function seedDemoCampaign({ database, adapters: { clock } }) {
     if (await hasDemoCampaign(transaction)) return;
     const { campaign, members } = await insertTeam(transaction, DEMO_LOGINS, DEMO_CALLER_ID);
     await insertCallHistory(transaction, { campaign, principalId: members.principal.id, clock });
+    await insertThreads(transaction, { campaign, principalId: members.principal.id, clock });
     const demoSessions = await transaction
       .select()
       .from(sessions)
@@ -97,6 +99,8 @@ export function createTestCampaign({ database, adapters: { clock } }, { hasCallH
     const { campaign, members } = await insertTeam(transaction, logins, generateCallerId());
     if (hasCallHistory)
       await insertCallHistory(transaction, { campaign, principalId: members.principal.id, clock });
+    if (hasCallHistory)
+      await insertThreads(transaction, { campaign, principalId: members.principal.id, clock });
     for (const member of Object.values(members)) member.token = await issueAuthToken(transaction, member.id);
     return { campaignId: campaign.id, password: DEMO_PASSWORD, ...members };
   });

@@ -5,6 +5,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { DEMO_TIME_ZONE } from '../demo/campaigns.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins.js';
 import { renderPushes } from './renderPushes.js';
+import { renderTexts } from './renderTexts.js';
 
 const SCENARIO_LABELS = {
   answer: 'Answers',
@@ -207,12 +208,13 @@ export function renderPage(state) {
       <body>
         <header>
           <h1>Pledgeline <span class="chip">Dev server</span></h1>
-          <p>No real email or call leaves this server. They all show up here.</p>
+          <p>No real email, call or text leaves this server. They all show up here.</p>
         </header>
         <p id="error" role="alert" hidden></p>
         <main>
           ${renderCodes(state)} ${renderLogins(state)} ${renderNextCall(state)} ${renderLiveCalls(state)}
-          ${renderClock(state)} ${renderPushes(state)} ${renderEmails(state)} ${renderSampleFile()}
+          ${renderTexts(state)} ${renderClock(state)} ${renderPushes(state)} ${renderEmails(state)}
+          ${renderSampleFile()}
         </main>
       </body>
     </html>`;

@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from '../constants.js';
 import { queryRow } from '../db/database.js';
 import { ApiError, createFieldError, createNotFoundError } from '../http/errors.js';
 import { IdSchema } from '../http/schemas.js';
@@ -18,6 +19,11 @@ const RESOURCE_QUERIES = {
   contact: `
     select campaign_id, exists(select from calls where contact_id = $2 and principal_id = u.id) as is_own
     from contacts where id = $2`,
+  thread: `
+    select campaign_id, exists(
+      select from calls where contact_id = thread.contact_id and principal_id = u.id
+    ) as is_own
+    from threads thread where id = $2`,
   currentOrFormerContact: `
     select campaign_id, exists(
       select from calls call where contact_id = $2 and ${IS_CURRENT_OR_FORMER_CALL}
@@ -39,6 +45,31 @@ const ACCESS_QUERIES = Object.fromEntries(
   Object.entries(RESOURCE_QUERIES).map(([resource, query]) => [resource, buildAccessQuery(query)]),
 );
 
+const EXTENSION_ACCESS_QUERY = `
+  select browser.id, c.id as campaign_id, c.name, c.time_zone, c.country, c.caller_id_e164, c.caller_id_verified
+  from paired_browsers browser
+  join memberships m using (campaign_id, user_id)
+  join campaigns c on c.id = browser.campaign_id
+  where browser.token_hash = $1 and m.status = 'active' and m.role = any($2)`;
+
+function readCampaign(row) {
+  return {
+    id: row.campaign_id,
+    name: row.name,
+    timeZone: row.time_zone,
+    country: row.country,
+    callerIdE164: row.caller_id_e164,
+    callerIdVerified: row.caller_id_verified,
+  };
+}
+
+/** Authenticates the extension token `token`. Returns the request's additions to the context. */
+async function checkExtensionAccess(database, token) {
+  const row = await queryRow(database, EXTENSION_ACCESS_QUERY, [hashText(token), STAFF_ROLES]);
+  if (!row) throw new ApiError(401, 'unauthenticated', 'extension token is missing, invalid or revoked');
+  return { browserId: row.id, campaign: readCampaign(row) };
+}
+
 /**
  * Authenticates `token` and, if `resource` is given, checks the user's role on the record `resourceId`.
  * Returns the request's additions to the context. `principalScopeId` is the user's id for a principal,
@@ -58,14 +89,7 @@ export async function checkAccess(database, { token, resource, resourceId, roles
   if (!roles.includes(row.role)) {
     throw new ApiError(403, 'forbidden', `role ${row.role} is not one of ${roles.join(', ')}`);
   }
-  const campaign = {
-    id: row.campaign_id,
-    name: row.name,
-    timeZone: row.time_zone,
-    country: row.country,
-    callerIdE164: row.caller_id_e164,
-    callerIdVerified: row.caller_id_verified,
-  };
+  const campaign = readCampaign(row);
   return { user, tokenHash, campaign, role: row.role, principalScopeId: isPrincipal ? user.id : null };
 }
 
@@ -83,14 +107,17 @@ async function readBodyId(database, request, { token, idField }) {
  * The authorization middleware of every route. `access` is one of:
  * - `'public'`
  * - `'user'`: any signed-in user
+ * - `'extension'`: a browser that a current owner or staff member paired. No other kind accepts its token
  * - `{ resource, roles, idField? }`: a member with one of `roles` in the campaign of the record that the
  *   path parameter `id`, or the body field `idField`, identifies. Any other user gets 404.
  */
 export function createAccessMiddleware(access) {
   const isValid =
-    access === 'public' || access === 'user' || (access?.resource in ACCESS_QUERIES && access.roles);
+    ['public', 'user', 'extension'].includes(access) || (access?.resource in ACCESS_QUERIES && access.roles);
   if (!isValid)
-    throw new TypeError(`access must be 'public', 'user' or { resource, roles }, received ${access}`);
+    throw new TypeError(
+      `access must be 'public', 'user', 'extension' or { resource, roles }, received ${access}`,
+    );
 
   const { resource, roles, idField } = access;
 
@@ -102,7 +129,10 @@ export function createAccessMiddleware(access) {
     const resourceId = idField
       ? await readBodyId(context.database, request, { token, idField })
       : request.param('id');
-    const grant = await checkAccess(context.database, { token, resource, resourceId, roles });
+    const grant =
+      access === 'extension'
+        ? await checkExtensionAccess(context.database, token)
+        : await checkAccess(context.database, { token, resource, resourceId, roles });
     honoContext.set('context', { ...context, ...grant });
     return next();
   };

@@ -13,6 +13,8 @@ import { noteRoutes } from './notes/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
 import { systemRoutes } from './system/routes.js';
 import { teamRoutes } from './team/routes.js';
+import { textRoutes } from './texts/routes.js';
+import { textTemplateRoutes } from './textTemplates/routes.js';
 import { voicemailRoutes } from './voicemails/routes.js';
 
 export const routes = [
@@ -29,6 +31,8 @@ export const routes = [
   ...conferenceRoutes,
   ...noteRoutes,
   ...lineRoutes,
+  ...textRoutes,
+  ...textTemplateRoutes,
   ...importRoutes,
   ...extensionRoutes,
   ...voicemailRoutes,

@@ -4,6 +4,8 @@ import { queueDueCallbacks } from './calls/callbacks.js';
 import { closeIdleLine } from './lines/line.js';
 import { publishSavedNotes } from './notes/service.js';
 import { sendInvitation } from './team/tasks.js';
+import { deliverText, expireTextSubmission } from './texts/delivery.js';
+import { pushTextReply } from './texts/inbound.js';
 import { sendCalendarEntry, sendReminder } from './reminders/tasks.js';
 import { saveDetachedResult } from './voicemails/detach.js';
 
@@ -21,4 +23,7 @@ export const tasks = {
   saveDetachedResult,
   sendReminder,
   sendCalendarEntry,
+  deliverText,
+  expireTextSubmission,
+  pushTextReply,
 };

@@ -36,6 +36,7 @@ beforeAll(async () => {
   const list = await createCallList(server);
   const { attempt } = await saveResult(list.principal, list.call, { outcome: 'no_answer', notes: 'Private' });
   target = { ...list, attempt, contact: list.call.contact };
+  target.thread = (await list.principal.put(`/calls/${list.call.id}/thread`, {})).body;
   const invitedUser = await createUser(server);
   await server.database
     .insert(memberships)

@@ -49,6 +49,8 @@ function createValidFields({ call, session, staff, attempt }) {
     displayName: 'Ruth Adler',
     title: 'Call time',
     text: 'Notes',
+    body: 'Hello',
+    sequence: 1,
     email: `${randomUUID()}@example.com`,
     password: PASSWORD,
     currentPassword: PASSWORD,
@@ -70,7 +72,7 @@ function createValidFields({ call, session, staff, attempt }) {
   };
 }
 
-function buildPath({ path, operationId }, { campaign, call, session, attempt, staff }) {
+function buildPath({ path, operationId }, { thread, campaign, call, session, attempt, staff }) {
   const idsByResource = {
     campaigns: campaign.id,
     calls: call.id,
@@ -79,10 +81,12 @@ function buildPath({ path, operationId }, { campaign, call, session, attempt, st
     // A repeated attempt id would be refused before its fields reach the database.
     attempts: operationId === 'saveResult' ? randomUUID() : attempt.id,
     conferences: attempt.id,
+    threads: thread?.id,
   };
   return path
     .replace('{id}', idsByResource[path.split('/')[1]])
     .replace('{userId}', staff.id)
+    .replace(/\{(textId|templateId)\}/, randomUUID())
     .replace('{voicemailId}', randomUUID());
 }
 
@@ -115,6 +119,8 @@ describe('unusual input', () => {
   it.each(cases)('causes no server error in $route.operationId $fieldName', async ({ route, fieldName }) => {
     const list = await createLiveCall(server);
     if (route.access === 'extension') list.browser = await pairBrowser(server, list.owner);
+    if (route.path.startsWith('/threads/'))
+      list.thread = (await list.owner.put(`/calls/${list.call.id}/thread`, {})).body;
     const { call, session, principal } = await createCallList(server);
     const foreignIds = [call.id, call.contactId, session.id, principal.id];
     const failedValues = [];

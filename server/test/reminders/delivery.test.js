@@ -158,6 +158,7 @@ describe('notification settings', () => {
       isReminderEnabled: true,
       isReminderEmailEnabled: false,
       isCalendarEmailEnabled: false,
+      isTextReplyEnabled: true,
     });
   });
 

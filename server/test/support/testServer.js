@@ -3,6 +3,7 @@ import { runOnce } from 'graphile-worker';
 import { afterAll, beforeAll, beforeEach, inject, onTestFinished, vi } from 'vitest';
 import { createFakeClock } from '../../dev/clock.fake.js';
 import { createTemporaryDatabase } from '../../dev/databases.js';
+import { startFakeKannel } from '../../dev/kannel.fake.js';
 import { createFakeTelephony } from '../../dev/telephony.fake.js';
 import { createApp } from '../../src/createApp.js';
 import { createDatabase, queryRow } from '../../src/db/database.js';
@@ -61,18 +62,22 @@ export function setUpTestServer({ config, adapters: adapterOverrides } = {}) {
     const { databaseUrl, drop } = await createTemporaryDatabase({ templateName: inject('templateName') });
     const logger = createLogger({ level: 'error' });
     const database = createDatabase({ databaseUrl, logger });
+    const kannel = await startFakeKannel();
     const adapters = {
       clock: createFakeClock({ database, logger }),
       mailer: { send: async (message) => server.sentEmails.unshift(message) },
       telephony: createFakeTelephony({ defaultScenario: 'manual' }),
+      sms: kannel.sms,
       ...adapterOverrides,
     };
     const { app, context } = createApp({ config: { ...TEST_CONFIG, ...config }, database, adapters, logger });
     const { port, stop } = await startServer({ app, context }, { isWorkerEnabled: false });
     const url = `http://127.0.0.1:${port}`;
     context.config.voicemailBaseUrl ??= url;
+    kannel.serverUrl = url;
 
     Object.assign(server, adapters, {
+      kannel,
       url,
       database,
       databaseUrl,
@@ -82,6 +87,7 @@ export function setUpTestServer({ config, adapters: adapterOverrides } = {}) {
     });
     stopServer = async () => {
       await stop();
+      await kannel.stop();
       await database.$client.end();
       await drop();
     };

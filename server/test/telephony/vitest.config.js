@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['test/telephony/*.asterisk.js'],
+    include: ['test/telephony/*.{asterisk,kannel}.js'],
     globalSetup: './test/support/globalSetup.js',
     // Each file starts its own Asterisk on the ports of the shipped configuration.
     fileParallelism: false,

@@ -1087,6 +1087,196 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/campaigns/{id}/texting": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Report why the campaign cannot send texts, if so, and the user's unread replies */
+        get: operations["getTextingStatus"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/threads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the threads that have a text, latest first */
+        get: operations["listThreads"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calls/{id}/thread": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Get the thread with the call's contact, creating an empty one if there is none */
+        put: operations["openCallThread"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calls/{id}/text": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Queue a text to the call's contact */
+        post: operations["sendCallText"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a thread, with the values of its merge fields */
+        get: operations["getThread"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{id}/texts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the texts of a thread, latest first */
+        get: operations["listTexts"];
+        put?: never;
+        /** Queue a text in a thread */
+        post: operations["sendThreadText"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{id}/texts/{textId}/retry": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Queue a failed text again. Any other text is unchanged */
+        post: operations["retryText"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{id}/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Mark the texts up to a sequence number as read by this user */
+        put: operations["markThreadRead"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{id}/opt-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Mark the thread's number and contact do-not-call */
+        put: operations["optOutThread"];
+        post?: never;
+        /** Lift the staff and import opt-outs of the thread's number and contact. A STOP stays */
+        delete: operations["liftThreadOptOut"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/text-templates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List all of the campaign's text templates. A campaign starts with the default ones */
+        get: operations["listTextTemplates"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/text-templates/{templateId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Create or replace a text template */
+        put: operations["saveTextTemplate"];
+        post?: never;
+        /** Delete a text template */
+        delete: operations["deleteTextTemplate"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/campaigns/{id}/imports": {
         parameters: {
             query?: never;
@@ -1383,6 +1573,8 @@ export interface components {
         };
         Capabilities: {
             hasTelephony: boolean;
+            /** @description GET /campaigns/{id}/texting gives the reason for one campaign */
+            hasTexting: boolean;
             /** @enum {string|null} */
             voicemailUnavailableReason: "no_telephony" | "no_base_url" | null;
         };
@@ -1880,6 +2072,8 @@ export interface components {
             isReminderEmailEnabled: boolean;
             /** @description Email a calendar entry when a session changes */
             isCalendarEmailEnabled: boolean;
+            /** @description Push a notification when a text arrives */
+            isTextReplyEnabled: boolean;
         };
         NotificationSettingsPatch: {
             /** @description If false, no reminder is sent on any channel */
@@ -1888,6 +2082,8 @@ export interface components {
             isReminderEmailEnabled?: boolean;
             /** @description Email a calendar entry when a session changes */
             isCalendarEmailEnabled?: boolean;
+            /** @description Push a notification when a text arrives */
+            isTextReplyEnabled?: boolean;
         };
         CallPage: {
             items: components["schemas"]["Call"][];
@@ -2118,6 +2314,152 @@ export interface components {
         Line: {
             /** @description The user's phone is connected, so the next call does not ring it */
             isOpen: boolean;
+        };
+        TextingStatus: {
+            unavailableReason: ("texting_unavailable" | "caller_id_unverified" | "number_not_routed") | null;
+            unreadCount: number;
+        };
+        ThreadPage: {
+            items: components["schemas"]["ThreadSummary"][];
+            nextCursor: string | null;
+        };
+        ThreadSummary: {
+            /** Format: uuid */
+            id: string;
+            e164: string;
+            /** @description Null for an unknown number */
+            contact: {
+                /** Format: uuid */
+                id: string;
+                firstName: string;
+                lastName: string;
+            } | null;
+            /** @description Empty unless the thread is do-not-call */
+            optOutSources: ("stop" | "staff" | "import")[];
+            /** @description The replies that this user has not read */
+            unreadCount: number;
+            lastText: components["schemas"]["TextMessage"];
+        };
+        TextMessage: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            threadId: string;
+            /** Format: uuid */
+            contactId: string | null;
+            sequence: number;
+            /** @enum {string} */
+            direction: "out" | "in";
+            body: string;
+            /** @enum {string} */
+            status: "queued" | "sent" | "delivered" | "failed";
+            failureReason: ("rejected" | "opted_out" | "sender_changed" | "expired" | "unconfirmed") | null;
+            /** Format: uuid */
+            senderId: string | null;
+            senderName: string | null;
+            isAutomatic: boolean;
+            providerId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            sentAt: string | null;
+        };
+        Thread: {
+            /** Format: uuid */
+            id: string;
+            e164: string;
+            /** @description Null for an unknown number */
+            contact: {
+                /** Format: uuid */
+                id: string;
+                firstName: string;
+                lastName: string;
+            } | null;
+            /** @description Empty unless the thread is do-not-call */
+            optOutSources: ("stop" | "staff" | "import")[];
+            /** @description The replies that this user has not read */
+            unreadCount: number;
+            /**
+             * Format: uuid
+             * @description The call that supplies mergeValues
+             */
+            callId: string | null;
+            lastResult: components["schemas"]["ResultSummary"] | null;
+            timeZones: string[];
+            mergeValues: {
+                first_name: string | null;
+                ask: string | null;
+                pledge: string | null;
+                principal_name: string | null;
+                donate_link: string | null;
+            };
+            /** @description The line that is appended until a first text has been sent */
+            optOutFooter: string | null;
+        };
+        ThreadInput: {
+            /** @description A number of the contact. By default, the first mobile one */
+            e164?: string;
+        };
+        CallTextInput: {
+            /**
+             * Format: uuid
+             * @description A repeated id returns the stored text and sends nothing
+             */
+            id?: string;
+            /** @description May contain merge fields, such as {first_name} */
+            body: string;
+            /** @default false */
+            isOutsideHoursConfirmed: boolean;
+            /** @description A number of the contact. By default, the first mobile one */
+            e164?: string;
+        };
+        TextMessagePage: {
+            items: components["schemas"]["TextMessage"][];
+            nextCursor: string | null;
+        };
+        TextInput: {
+            /**
+             * Format: uuid
+             * @description A repeated id returns the stored text and sends nothing
+             */
+            id?: string;
+            /** @description May contain merge fields, such as {first_name} */
+            body: string;
+            /** @default false */
+            isOutsideHoursConfirmed: boolean;
+        };
+        TextRetryInput: {
+            /** @default false */
+            isOutsideHoursConfirmed: boolean;
+        };
+        ThreadReadInput: {
+            /** @description Of the last text that the user has seen */
+            sequence: number;
+        };
+        TextTemplatePage: {
+            items: components["schemas"]["TextTemplate"][];
+            nextCursor: string | null;
+        };
+        TextTemplate: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            body: string;
+            /**
+             * @description Result offers `thanks` after a pledge and `missed_call` after no answer or a voicemail
+             * @enum {string}
+             */
+            purpose: "general" | "thanks" | "missed_call";
+        };
+        TextTemplateInput: {
+            name: string;
+            body: string;
+            /**
+             * @description Result offers `thanks` after a pledge and `missed_call` after no answer or a voicemail
+             * @default general
+             * @enum {string}
+             */
+            purpose: "general" | "thanks" | "missed_call";
         };
         ImportBatch: {
             /**
@@ -4862,6 +5204,469 @@ export interface operations {
             query?: never;
             header?: never;
             path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getTextingStatus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TextingStatus"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listThreads: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ThreadPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    openCallThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ThreadInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Thread"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    sendCallText: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallTextInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TextMessage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Thread"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listTexts: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TextMessagePage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    sendThreadText: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TextInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TextMessage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    retryText: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                textId: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TextRetryInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TextMessage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    markThreadRead: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ThreadReadInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    optOutThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Thread"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    liftThreadOptOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Thread"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listTextTemplates: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TextTemplatePage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    saveTextTemplate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                templateId: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TextTemplateInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TextTemplate"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    deleteTextTemplate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                templateId: string;
+            };
             cookie?: never;
         };
         requestBody?: never;

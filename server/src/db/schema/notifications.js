@@ -25,6 +25,7 @@ export const notificationSettings = pgTable('notification_settings', {
   isReminderEnabled: boolean().notNull().default(true),
   isReminderEmailEnabled: boolean().notNull().default(true),
   isCalendarEmailEnabled: boolean().notNull().default(true),
+  isTextReplyEnabled: boolean().notNull().default(true),
 });
 
 /** One row per offset. `startAt` is the start of the session when the reminder was scheduled. */

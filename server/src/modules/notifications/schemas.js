@@ -19,6 +19,7 @@ export const NotificationSettingsSchema = z
     isReminderEnabled: z.boolean().describe('If false, no reminder is sent on any channel'),
     isReminderEmailEnabled: z.boolean().describe('Email a reminder that was pushed to no device'),
     isCalendarEmailEnabled: z.boolean().describe('Email a calendar entry when a session changes'),
+    isTextReplyEnabled: z.boolean().describe('Push a notification when a text arrives'),
   })
   .openapi('NotificationSettings');
 

@@ -5,6 +5,7 @@ const DEFAULT_SETTINGS = {
   isReminderEnabled: true,
   isReminderEmailEnabled: true,
   isCalendarEmailEnabled: true,
+  isTextReplyEnabled: true,
 };
 
 export async function getNotificationSettings(executor, userId) {
@@ -13,6 +14,7 @@ export async function getNotificationSettings(executor, userId) {
       isReminderEnabled: notificationSettings.isReminderEnabled,
       isReminderEmailEnabled: notificationSettings.isReminderEmailEnabled,
       isCalendarEmailEnabled: notificationSettings.isCalendarEmailEnabled,
+      isTextReplyEnabled: notificationSettings.isTextReplyEnabled,
     })
     .from(notificationSettings)
     .where(eq(notificationSettings.userId, userId));

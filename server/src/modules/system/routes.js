@@ -21,11 +21,13 @@ export const systemRoutes = [
     response: z
       .object({
         hasTelephony: z.boolean(),
+        hasTexting: z.boolean().describe('GET /campaigns/{id}/texting gives the reason for one campaign'),
         voicemailUnavailableReason: z.enum(['no_telephony', 'no_base_url']).nullable(),
       })
       .openapi('Capabilities'),
     handle: (context) => ({
       hasTelephony: Boolean(context.adapters.telephony),
+      hasTexting: Boolean(context.adapters.sms),
       voicemailUnavailableReason: getVoicemailUnavailableReason(context),
     }),
   },

@@ -6,9 +6,10 @@ import { waitUntil } from './waitUntil.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../../../src/main.js', import.meta.url));
 
-export function createServerEnvironment({ databaseUrl, asterisk, port = 3000 }) {
+export function createServerEnvironment({ databaseUrl, asterisk, environment, port = 3000 }) {
   return {
-    ...asterisk.environment,
+    ...asterisk?.environment,
+    ...environment,
     DATABASE_URL: databaseUrl,
     // Required, but these tests send no email.
     SMTP_URL: 'smtp://127.0.0.1:2525',

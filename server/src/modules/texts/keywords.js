@@ -1,0 +1,46 @@
+const STOP_KEYWORDS = ['stop', 'stopall', 'quit', 'end', 'revoke', 'optout', 'cancel', 'unsubscribe'];
+const START_KEYWORDS = ['start', 'unstop'];
+
+const COURTESY_PATTERN = /\b(please|pls|plz|kindly|now|thanks|thank you)\b/g;
+const CONTACT_VERB = '(text|txt|message|contact|call)';
+const CONTACT_GERUND = '(texting|txting|messaging|contacting|calling|bothering)';
+
+/** Requests that opt out wherever they are in a message. */
+const STOP_PHRASE_PATTERNS = [
+  new RegExp(`(?<!\\b(dont|never|not) )\\b(stop|quit) ${CONTACT_GERUND}( (me|us|this number)\\b|$)`),
+  /(?<!\b(dont|never|not) )\b(stop|quit) sending (me|us|these)\b/,
+  new RegExp(`\\b(dont|do not|never) (ever )?${CONTACT_VERB}( me| us| this number)? (again|anymore)\\b`),
+  /(?<!\b(dont|never|not) )\b(remove|take|delete) (me|us|my number) (from|off)( of)?( \w+){1,2} lists?\b/,
+  /(?<!\b(dont|never|not) )\b(unsubscribe (me|us)|opt (me|us) out|lose my number|no more (texts|messages))\b/,
+];
+
+/** Requests that opt out only as a whole sentence: "Don't call me before noon" is not one. */
+const STOP_SENTENCE_PATTERN = new RegExp(
+  `^((remove|delete) (me|my number)|take me off|leave me alone|(stop ?)+(it)?|unsubscribe|(dont|do not) ${CONTACT_VERB}( me| us| this number)?)$`,
+);
+
+function normalizeWords(text) {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+const removeCourtesies = (words) => words.replace(COURTESY_PATTERN, ' ').replace(/ +/g, ' ').trim();
+
+function isStopRequest(sentence) {
+  const words = normalizeWords(sentence);
+  if (STOP_PHRASE_PATTERNS.some((pattern) => pattern.test(removeCourtesies(words)))) return true;
+  // "Don't call now" asks for a later call.
+  return !/\bcall( me| us)? now$/.test(words) && STOP_SENTENCE_PATTERN.test(removeCourtesies(words));
+}
+
+/** Returns `'stop'`, `'start'`, `'help'` or null for the inbound text `body`. */
+export function detectKeyword(body) {
+  const keyword = removeCourtesies(normalizeWords(body)).replaceAll(' ', '');
+  if (STOP_KEYWORDS.includes(keyword) || body.split(/[.!?\n]/).some(isStopRequest)) return 'stop';
+  if (START_KEYWORDS.includes(keyword)) return 'start';
+  return keyword === 'help' ? 'help' : null;
+}
