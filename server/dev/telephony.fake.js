@@ -35,7 +35,7 @@ const waitUnreferenced = (delayMs) => setTimeout(delayMs, undefined, { ref: fals
  *   open, and dials the contact after a key press on it. The line stays open for the next call. A caller who
  *   does not join or accept ends the call as `dropped`.
  * - `getCallerAudio(attemptId)`, `getListenerAudio(attemptId, userId)`: what the app's `callAudio.connect`
- *   needs to join that call and nothing else, or null if the call has ended. A listener is muted.
+ *   needs to join that call and nothing else, or null if it has ended or is detached. A listener is muted.
  * - `removeListener(attemptId, userId)`: hangs up the listener and revokes the credentials
  * - `sendDigits(attemptId, digits)`: sends `0-9`, `*` and `#` to a contact who has answered
  * - `setCallerMuted(attemptId, isMuted)`: mutes a caller who has joined, at the media server, for this call
@@ -46,7 +46,7 @@ const waitUnreferenced = (delayMs) => setTimeout(delayMs, undefined, { ref: fals
  *   A request during a playback is ignored. The call stays up afterwards: call `hangUp`.
  * - `detachCaller(attemptId)`: removes the caller and the listeners, without an event, and keeps the contact's
  *   leg. A line stays open and is free for the next call. No effect before the answer. A detached call ends
- *   as `error` after 150 s, or when its analysis is lost, as in a restart.
+ *   after 150 s at the latest, and as `error` when its analysis is lost, as in a restart.
  * - `hangUp(attemptId)`: ends the call but not the caller's line. `ended` may still follow.
  * - `closeLine(userId)`: hangs up the line; a call on it ends as `dropped`
  * - `isLineOpen(userId)`: true from the key press until the line is hung up
@@ -63,9 +63,9 @@ const waitUnreferenced = (delayMs) => setTimeout(delayMs, undefined, { ref: fals
  *     `human` (AMD reported one, or the caller conversed before the beep), `no_beep` (60 s passed, or the
  *     analysis was lost) or `speech` (the far end spoke after the beep).
  *   - `{ attemptId, type: 'callerSpoke' }`: once, when the caller first speaks after the answer. Not emitted
- *     after `voicemailUnavailable` or `playbackEnded`.
+ *     once a playback has started.
  *   - `{ attemptId, type: 'playbackEnded', reason }`: `finished`, `interrupted` (the far end spoke) or `failed`.
- *     Not emitted if the call ends first.
+ *     Not emitted if the call ends first. `failed` also follows a lost analysis, with or without a playback.
  *   - `{ attemptId, type: 'ended', reason }`, where `reason` is `caller_hangup`, `contact_hangup`,
  *     `no_answer`, `busy`, `invalid_number`, `error` or `dropped` (the caller's leg was lost)
  *   - `{ attemptId, type: 'listenerLeft', userId }`: the listener hung up or was lost. Not emitted for the
@@ -86,6 +86,8 @@ export function createFakeTelephony({ defaultScenario = 'answer', wait = waitUnr
   const scenariosByNumber = new Map();
   let nextScenario = null;
   let listener = async () => {};
+
+  const isJoinable = (attemptId) => liveCalls.get(attemptId)?.isDetached === false;
 
   function updateCall(attemptId, getChanges) {
     const call = liveCalls.get(attemptId);
@@ -168,10 +170,11 @@ export function createFakeTelephony({ defaultScenario = 'answer', wait = waitUnr
       if (call.callerLine) await openLine(call.callerLine.userId);
       playScenario(call.attemptId, placedCall.scenario);
     },
-    getCallerAudio: async (attemptId) => (liveCalls.has(attemptId) ? { conferenceId: attemptId } : null),
+    getCallerAudio: async (attemptId) => (isJoinable(attemptId) ? { conferenceId: attemptId } : null),
     async getListenerAudio(attemptId, userId) {
+      if (!isJoinable(attemptId)) return null;
       updateCall(attemptId, ({ listenerIds }) => ({ listenerIds: [...new Set([...listenerIds, userId])] }));
-      return liveCalls.has(attemptId) ? { conferenceId: attemptId, listenerId: userId } : null;
+      return { conferenceId: attemptId, listenerId: userId };
     },
     removeListener,
     async sendDigits(attemptId, digits) {

@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { generatePhoneNumber } from '../support/factories.js';
 
+const ANALYSIS_EVENT_PATTERN = /^(machineDetected|voicemail|callerSpoke)/;
+/** Never requested, since no call in this suite reaches a beep. */
+const RECORDING = { audioUrl: 'http://127.0.0.1/voicemail.wav' };
+
 /**
  * Declares the tests that every `telephony` adapter must pass.
  * `createFixture()` returns `{ telephony, network }`, where `network` acts as the other parties of a call.
@@ -66,7 +70,9 @@ export function describeTelephonyContract(name, createFixture) {
       await network.answerContact(call);
       await network.hangUpContact(call);
 
-      await expect.poll(() => listEvents(call)).toEqual(['ringing', 'answered', 'ended:contact_hangup']);
+      await expect
+        .poll(() => listEvents(call).filter((event) => !ANALYSIS_EVENT_PATTERN.test(event)))
+        .toEqual(['ringing', 'answered', 'ended:contact_hangup']);
     });
 
     it.each(['busy', 'no_answer', 'invalid_number', 'error'])('ends a failed call as %s', async (reason) => {
@@ -107,6 +113,8 @@ export function describeTelephonyContract(name, createFixture) {
       ['removeListener', [randomUUID()]],
       ['sendDigits', ['1']],
       ['setCallerMuted', [true]],
+      ['playRecording', [RECORDING]],
+      ['detachCaller', []],
     ])('ignores %s for an unknown id', async (methodName, values) => {
       await expect(telephony[methodName](randomUUID(), ...values)).resolves.toBeUndefined();
     });
@@ -153,6 +161,42 @@ export function describeTelephonyContract(name, createFixture) {
 
       await expect.poll(() => listEvents(call)).toContain('ended:dropped');
       expect(await telephony.isLineOpen(call.callerLine.userId)).toBe(false);
+    });
+
+    it('refuses to play a recording before voicemailReady', async () => {
+      const call = await connectLineCall();
+
+      await telephony.playRecording(call.attemptId, RECORDING);
+
+      await expect.poll(() => listEvents(call)).toContain('playbackEnded:failed');
+    });
+
+    it('keeps a detached call until the contact hangs up, even if its line closes', async () => {
+      const call = await connectLineCall();
+
+      await telephony.detachCaller(call.attemptId);
+      await telephony.closeLine(call.callerLine.userId);
+      await expect.poll(() => events.filter(({ type }) => type === 'lineChanged')).toHaveLength(2);
+      await network.hangUpContact(call);
+
+      await expect.poll(() => listEvents(call)).toContain('ended:contact_hangup');
+    });
+
+    it('gives no audio for a detached call', async () => {
+      const { attemptId } = await connectLineCall();
+
+      await telephony.detachCaller(attemptId);
+
+      expect(await telephony.getCallerAudio(attemptId)).toBeNull();
+      expect(await telephony.getListenerAudio(attemptId, randomUUID())).toBeNull();
+    });
+
+    it('does not detach the caller before the answer', async () => {
+      const { attemptId } = await placeCall();
+
+      await telephony.detachCaller(attemptId);
+
+      expect(await telephony.getCallerAudio(attemptId)).not.toBeNull();
     });
 
     it('speaks the code of a code call', async () => {

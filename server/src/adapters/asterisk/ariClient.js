@@ -16,6 +16,8 @@ export class AriError extends Error {
   }
 }
 
+export const isUnavailableError = (error) => UNAVAILABLE_STATUSES.includes(error.status);
+
 /** Returns a client of the Asterisk REST Interface. `ariUrl` ends in `/ari`. */
 export function createAriClient({ ariUrl, ariUsername, ariPassword }) {
   const authorization = `Basic ${Buffer.from(`${ariUsername}:${ariPassword}`).toString('base64')}`;
@@ -39,7 +41,7 @@ export function createAriClient({ ariUrl, ariUsername, ariPassword }) {
     try {
       return await request(method, path, options);
     } catch (error) {
-      if (UNAVAILABLE_STATUSES.includes(error.status)) return null;
+      if (isUnavailableError(error)) return null;
       throw error;
     }
   }
@@ -49,5 +51,11 @@ export function createAriClient({ ariUrl, ariUsername, ariPassword }) {
     return new WebSocket(url, { headers: { authorization }, handshakeTimeout: REQUEST_TIMEOUT_MS });
   }
 
-  return { request, tryRequest, openEventSocket };
+  /** Connects to a chan_websocket channel, which Asterisk serves next to `/ari`. */
+  function openMediaSocket(connectionId) {
+    const url = ariUrl.replace(/^http/, 'ws').replace(/\/ari\/?$/, `/media/${connectionId}`);
+    return new WebSocket(url, 'media', { handshakeTimeout: REQUEST_TIMEOUT_MS });
+  }
+
+  return { request, tryRequest, openEventSocket, openMediaSocket };
 }

@@ -11,19 +11,24 @@ import {
   getBridgeId,
   getBridgeName,
   getContactChannelId,
+  getDetachmentBridgeId,
   getLineChannelId,
-  parseBridge,
+  parseCalls,
 } from './resourceNames.js';
 
 // A call is live for as long as its bridge exists.
 
+/** 60 s until the beep, 60 s of recording, and a margin. */
+const MAX_DETACHED_DURATION_SEC = 150;
+
 export async function findCall(ari, attemptId) {
-  const bridge = await ari.tryRequest('GET', `/bridges/${getBridgeId(attemptId)}`);
-  return bridge && parseBridge(bridge);
+  const bridgeIds = [getBridgeId(attemptId), getDetachmentBridgeId(attemptId)];
+  const bridges = await Promise.all(bridgeIds.map((id) => ari.tryRequest('GET', `/bridges/${id}`)));
+  return parseCalls(bridges.filter(Boolean))[0] ?? null;
 }
 
 export async function listCalls(ari) {
-  return (await ari.request('GET', '/bridges')).map(parseBridge).filter(Boolean);
+  return parseCalls(await ari.request('GET', '/bridges'));
 }
 
 export async function findCallOnLine(ari, userId) {
@@ -55,6 +60,11 @@ async function cancelUnacceptedLine(ari, userId) {
   if (channel && !isLineAccepted(channel)) await hangUpChannel(ari, channel.id);
 }
 
+async function removeCallParticipants(ari, attemptId) {
+  const participants = (await listParticipants(ari)).filter((other) => other.attemptId === attemptId);
+  await Promise.all(participants.map((participant) => removeParticipant(ari, participant)));
+}
+
 /** Removes the call's bridge, legs and credentials, but not an accepted line. Returns false if it had ended. */
 export async function endCall(ari, attemptId) {
   const call = await findCall(ari, attemptId);
@@ -62,9 +72,28 @@ export async function endCall(ari, attemptId) {
 
   await hangUpChannel(ari, getContactChannelId(attemptId));
   if (call.lineUserId) await cancelUnacceptedLine(ari, call.lineUserId);
-  const participants = (await listParticipants(ari)).filter((other) => other.attemptId === attemptId);
-  await Promise.all(participants.map((participant) => removeParticipant(ari, participant)));
+  if (call.isDetached) await ari.tryRequest('DELETE', `/bridges/${getDetachmentBridgeId(attemptId)}`);
+  await removeCallParticipants(ari, attemptId);
   return true;
+}
+
+/** Leaves the contact alone in an answered call. Asterisk enforces the timeout, even with no server running. */
+export async function detachCaller(ari, attemptId) {
+  const call = await findCall(ari, attemptId);
+  const contactChannelId = getContactChannelId(attemptId);
+  if (!call?.channelIds.includes(contactChannelId) || call.isDetached) return;
+
+  await ari.tryRequest('POST', `/channels/${contactChannelId}/variable`, {
+    query: { variable: 'TIMEOUT(absolute)', value: MAX_DETACHED_DURATION_SEC },
+  });
+  const bridgeId = getDetachmentBridgeId(attemptId);
+  await ari.request('POST', `/bridges/${bridgeId}`, { query: { type: 'mixing', name: bridgeId } });
+  if (call.lineUserId) {
+    await ari.tryRequest('POST', `/bridges/${getBridgeId(attemptId)}/removeChannel`, {
+      query: { channel: getLineChannelId(call.lineUserId) },
+    });
+  }
+  await removeCallParticipants(ari, attemptId);
 }
 
 export async function placeCall(ari, { serviceCallerIdE164 }, { callerLine, ...parameters }) {

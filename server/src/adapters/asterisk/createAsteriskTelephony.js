@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { APPLICATION_NAME, createAriClient } from './ariClient.js';
-import { endCall, findCall, listCalls, placeCall, sendDigits, setCallerMuted } from './calls.js';
+import {
+  detachCaller,
+  endCall,
+  findCall,
+  listCalls,
+  placeCall,
+  sendDigits,
+  setCallerMuted,
+} from './calls.js';
 import { dialTrunk, findChannel, hangUpChannel, isLineAccepted } from './channels.js';
 import { createEventConnection } from './createEventConnection.js';
 import { createKeyedQueue } from './createKeyedQueue.js';
@@ -8,6 +16,8 @@ import { createReconciler } from './createReconciler.js';
 import { handleAriEvent, HANDLED_EVENT_TYPES } from './handleAriEvent.js';
 import { issueCredentials, removeParticipant } from './participants.js';
 import { getLineChannelId } from './resourceNames.js';
+import { createVoicemailAnalyses, requestPlayback } from './voicemail/createVoicemailAnalyses.js';
+import { convertRecording } from './voicemail/recordings.js';
 
 /**
  * The `telephony` adapter on Asterisk. `settings` is `config.asterisk`.
@@ -25,7 +35,9 @@ export function createAsteriskTelephony({ settings, database, logger }) {
     deliveryQueue.enqueue(event.attemptId ?? event.userId ?? event.type, () => listener(event));
   }
 
-  const context = { ari, emitEvent, enqueue: handlerQueue.enqueue };
+  const { enqueue } = handlerQueue;
+  const voicemail = createVoicemailAnalyses({ ari, emitEvent, enqueue, logger });
+  const context = { ari, emitEvent, enqueue, voicemail };
   const reconciler = createReconciler(context);
 
   async function resynchronize() {
@@ -46,21 +58,24 @@ export function createAsteriskTelephony({ settings, database, logger }) {
     onOpen: resynchronize,
     onEvent: (event) => handleAriEvent(context, event),
     onHeartbeat: reconciler.removeExpiredResources,
+    onClose: voicemail.discardAll,
   });
+
+  async function getParticipantAudio(participant) {
+    const call = await findCall(ari, participant.attemptId);
+    return call && !call.isDetached ? issueCredentials(ari, settings, participant) : null;
+  }
 
   return {
     placeCall: (call) => placeCall(ari, settings, call),
-    async getCallerAudio(attemptId) {
-      if (!(await findCall(ari, attemptId))) return null;
-      return issueCredentials(ari, settings, { role: 'caller', attemptId });
-    },
-    async getListenerAudio(attemptId, userId) {
-      if (!(await findCall(ari, attemptId))) return null;
-      return issueCredentials(ari, settings, { role: 'listener', attemptId, userId });
-    },
+    getCallerAudio: (attemptId) => getParticipantAudio({ role: 'caller', attemptId }),
+    getListenerAudio: (attemptId, userId) => getParticipantAudio({ role: 'listener', attemptId, userId }),
     removeListener: (attemptId, userId) => removeParticipant(ari, { role: 'listener', attemptId, userId }),
     sendDigits: (attemptId, digits) => sendDigits(ari, attemptId, digits),
     setCallerMuted: (attemptId, isMuted) => setCallerMuted(ari, attemptId, isMuted),
+    convertRecording,
+    playRecording: (attemptId, recording) => requestPlayback(ari, attemptId, recording),
+    detachCaller: (attemptId) => detachCaller(ari, attemptId),
     async hangUp(attemptId) {
       await endCall(ari, attemptId);
     },
@@ -82,6 +97,8 @@ export function createAsteriskTelephony({ settings, database, logger }) {
     async stop() {
       await eventConnection.stop();
       await handlerQueue.waitForQueuedTasks();
+      // A queued task can start an analysis after the connection has closed.
+      voicemail.discardAll();
       await deliveryQueue.waitForQueuedTasks();
     },
     onEvent(eventListener) {

@@ -18,9 +18,10 @@ async function tryLock(client) {
 
 /**
  * Keeps the ARI event connection in the one process that holds a PostgreSQL advisory lock; the others wait
- * for it. Calls `onOpen()` after each connect, `onEvent(event)` for each event, and `onHeartbeat()` periodically.
+ * for it. Calls `onOpen()` after each connect, `onEvent(event)` for each event, `onHeartbeat()` periodically,
+ * and `onClose()` after each disconnect.
  */
-export function createEventConnection({ ari, database, logger, onOpen, onEvent, onHeartbeat }) {
+export function createEventConnection({ ari, database, logger, onOpen, onEvent, onHeartbeat, onClose }) {
   const stopController = new AbortController();
   let loopPromise;
   let markStarted;
@@ -54,6 +55,7 @@ export function createEventConnection({ ari, database, logger, onOpen, onEvent, 
       }
     } finally {
       socket.terminate();
+      onClose();
     }
   }
 

@@ -1,8 +1,14 @@
-import { listCalls } from './calls.js';
 import { hangUpChannel, isLineAccepted } from './channels.js';
 import { endCallWithReason, removeDepartedListener } from './handleAriEvent.js';
 import { listParticipants, removeParticipant } from './participants.js';
-import { getContactChannelId, getEndpointName, getLineChannelId, identifyChannel } from './resourceNames.js';
+import {
+  getContactChannelId,
+  getEndpointName,
+  getLineChannelId,
+  identifyChannel,
+  parseAuxiliaryBridgeId,
+  parseCalls,
+} from './resourceNames.js';
 
 /** The time that a caller or listener has to join. It also exceeds any step that is still in progress. */
 const GRACE_PERIOD_MS = 10_000;
@@ -15,10 +21,12 @@ async function readState(ari) {
     ari.request('GET', '/channels'),
     listParticipants(ari),
   ]);
+  const bridges = await ari.request('GET', '/bridges');
   return {
+    bridges,
     channels: indexBy(channels, ({ id }) => id),
     participants: indexBy(participants, getEndpointName),
-    calls: indexBy(await listCalls(ari), ({ attemptId }) => attemptId),
+    calls: indexBy(parseCalls(bridges), ({ attemptId }) => attemptId),
   };
 }
 
@@ -30,14 +38,14 @@ function getEndReason({ channels, participants }, call) {
   if (line && !isLineAccepted(line)) return null;
 
   const caller = participants.get(getEndpointName({ role: 'caller', attemptId: call.attemptId }));
-  if (!hasJoined(call, line ? [line.id] : caller?.channelIds)) return 'dropped';
+  if (!call.isDetached && !hasJoined(call, line ? [line.id] : caller?.channelIds)) return 'dropped';
 
   const contact = channels.get(getContactChannelId(call.attemptId));
   if (!contact) return 'contact_hangup';
   return contact.state === 'Up' && !hasJoined(call, [contact.id]) ? 'error' : null;
 }
 
-/** Returns `{ key, attemptId, run }` for each call, credential and channel in `state` that must be removed. */
+/** Returns `{ key, attemptId, run }` for each call, credential, channel and bridge in `state` that must be removed. */
 function listRepairs(context, state) {
   const repairs = [];
   for (const [attemptId, call] of state.calls) {
@@ -59,7 +67,23 @@ function listRepairs(context, state) {
     const run = () => hangUpChannel(context.ari, channel.id);
     if (attemptId && !state.calls.has(attemptId)) repairs.push({ key, attemptId, run });
   }
+  for (const { id: key } of state.bridges) {
+    const attemptId = parseAuxiliaryBridgeId(key);
+    const run = () => context.ari.tryRequest('DELETE', `/bridges/${key}`);
+    if (attemptId && !state.calls.has(attemptId)) repairs.push({ key, attemptId, run });
+  }
   return repairs;
+}
+
+/** No recording can play on a call whose analysis missed events, so a detached one has no purpose left. */
+async function recoverAnsweredCall(context, { attemptId, isDetached }) {
+  context.emitEvent({ attemptId, type: 'answered' });
+  if (await context.voicemail.removeAnalysis(attemptId)) {
+    context.emitEvent({ attemptId, type: 'voicemailUnavailable', reason: 'no_beep' });
+    // A playback may have been running, or requested during the gap.
+    context.emitEvent({ attemptId, type: 'playbackEnded', reason: 'failed' });
+  }
+  if (isDetached) await endCallWithReason(context, attemptId, 'error');
 }
 
 /** Compares Asterisk's state with what a live call needs, and so covers every event that is late or lost. */
@@ -85,7 +109,8 @@ export function createReconciler(context) {
       const state = await runRepairs(0);
       for (const [attemptId, call] of state.calls) {
         const isAnswered = hasJoined(call, [getContactChannelId(attemptId)]);
-        if (isAnswered && !getEndReason(state, call)) context.emitEvent({ attemptId, type: 'answered' });
+        if (!isAnswered || getEndReason(state, call)) continue;
+        await context.enqueue(attemptId, () => recoverAnsweredCall(context, call));
       }
     },
   };

@@ -3,10 +3,17 @@ import { addChannelToCall, findChannel, hangUpChannel } from './channels.js';
 import { getCallerEndReason, getContactEndReason } from './endReasons.js';
 import { hasCredentials, listParticipantChannelIds, removeParticipant } from './participants.js';
 import { getBridgeId, getContactChannelId, getRingbackId, identifyChannel } from './resourceNames.js';
+import { connectTapChannel } from './voicemail/audioTaps.js';
 
-// `context` is `{ ari, emitEvent, enqueue }`. `leg` is the result of `identifyChannel`.
+// `context` is `{ ari, emitEvent, enqueue, voicemail }`. `leg` is the result of `identifyChannel`.
 
-export const HANDLED_EVENT_TYPES = ['Dial', 'StasisStart', 'ChannelDestroyed'];
+export const HANDLED_EVENT_TYPES = [
+  'Dial',
+  'StasisStart',
+  'ChannelDestroyed',
+  'ChannelDtmfReceived',
+  'ChannelUserevent',
+];
 
 const RINGING_DIAL_STATUSES = ['RINGING', 'PROGRESS'];
 /** A switchboard ignores digits that arrive before its greeting starts. */
@@ -33,7 +40,7 @@ async function handleContactProgress({ ari, emitEvent }, { attemptId }, { dialst
   if (playback) emitEvent({ attemptId, type: 'ringing' });
 }
 
-async function handleContactAnswer({ ari, emitEvent }, { attemptId }, { channel }) {
+async function handleContactAnswer({ ari, emitEvent, voicemail }, { attemptId }, { channel }) {
   await ari.tryRequest('DELETE', `/playbacks/${getRingbackId(attemptId)}`);
   const call = await findCall(ari, attemptId);
   if (!call) {
@@ -42,11 +49,13 @@ async function handleContactAnswer({ ari, emitEvent }, { attemptId }, { channel 
   }
   await addChannelToCall(ari, attemptId, channel.id);
   emitEvent({ attemptId, type: 'answered' });
+  await voicemail.startAnalysis(attemptId);
   if (call.extension) await sendDigits(ari, attemptId, call.extension, { delayMs: EXTENSION_DELAY_MS });
 }
 
-function handleContactEnd(context, { attemptId }, event) {
-  return endCallWithReason(context, attemptId, getContactEndReason(event));
+async function handleContactEnd(context, { attemptId }, event) {
+  await endCallWithReason(context, attemptId, getContactEndReason(event));
+  await context.voicemail.removeAnalysis(attemptId);
 }
 
 /** A credential carries one channel: the newest replaces the others. */
@@ -94,7 +103,12 @@ const HANDLERS_BY_ROLE = {
     Dial: handleContactProgress,
     StasisStart: handleContactAnswer,
     ChannelDestroyed: handleContactEnd,
+    ChannelDtmfReceived: ({ voicemail }, { attemptId }) => voicemail.handleKeyPress(attemptId),
+    ChannelUserevent: ({ voicemail }, { attemptId }, { userevent }) =>
+      voicemail.playRecording(attemptId, userevent.audioUrl),
   },
+  amd: { StasisStart: ({ voicemail }, { attemptId }, { args }) => voicemail.handleAmdStart(attemptId, args) },
+  tap: { StasisStart: connectTapChannel },
   line: { StasisStart: handleLineAcceptance, ChannelDestroyed: handleLineEnd },
   caller: PARTICIPANT_HANDLERS,
   listener: PARTICIPANT_HANDLERS,
@@ -105,5 +119,8 @@ export function handleAriEvent(context, event) {
   const channel = event.peer ?? event.channel;
   const leg = channel && identifyChannel(channel);
   const handleEvent = leg && HANDLERS_BY_ROLE[leg.role][event.type];
-  if (handleEvent) context.enqueue(leg.attemptId ?? leg.userId, () => handleEvent(context, leg, event));
+  if (!handleEvent) return;
+  // AMD has its own queue, since it would miss the first word while the answer's handler opens the taps.
+  const queueKey = leg.role === 'amd' ? channel.id : (leg.attemptId ?? leg.userId);
+  context.enqueue(queueKey, () => handleEvent(context, leg, event));
 }

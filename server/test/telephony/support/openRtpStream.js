@@ -12,11 +12,15 @@ const KEYS = '0123456789*#';
 const KEY_FRAME_COUNT = 8;
 const KEY_END_FLAG = 0x80;
 
-/** The audio of one answered trunk call. Sends the tone `toneName` to `remotePort` and decodes what it receives. */
+/**
+ * The audio of one answered trunk call. Sends the tone `toneName` to `remotePort`, or silence if that is null,
+ * and decodes what it receives. `play` sends other audio.
+ */
 export async function openRtpStream({ remotePort, toneName }) {
   const socket = createSocket('udp4');
   await once(socket.bind(0, '127.0.0.1'), 'listening');
-  const received = { keys: '', spokenDigits: '' };
+  const received = { keys: '', spokenDigits: '', frames: [] };
+  const pendingAudioPayloads = [];
   const pendingKeyPackets = [];
   let samples = [];
   let frameIndex = 0;
@@ -24,8 +28,9 @@ export async function openRtpStream({ remotePort, toneName }) {
   let lastSpokenDigit;
 
   function receiveAudio(payload) {
-    const frame = [...payload].map(decodeUlaw);
-    samples = [...samples, ...frame].slice(-WINDOW_SAMPLE_COUNT);
+    const frame = Array.from(payload, decodeUlaw);
+    samples = samples.concat(frame).slice(-WINDOW_SAMPLE_COUNT);
+    received.frames.push({ samples: frame, sentFrameCount: frameIndex });
     const digit = detectSpokenDigit(frame);
     if (digit && digit !== lastSpokenDigit) received.spokenDigits += digit;
     lastSpokenDigit = digit;
@@ -44,12 +49,14 @@ export async function openRtpStream({ remotePort, toneName }) {
 
   function createAudioPacket() {
     const timestamp = frameIndex * FRAME_SAMPLE_COUNT;
-    const payload = generateTone({
-      frequencyHz: TONES_HZ[toneName],
-      amplitude: TONE_AMPLITUDE,
-      startIndex: timestamp,
-      sampleCount: FRAME_SAMPLE_COUNT,
-    });
+    const payload =
+      pendingAudioPayloads.shift() ??
+      generateTone({
+        frequencyHz: toneName ? TONES_HZ[toneName] : 0,
+        amplitude: TONE_AMPLITUDE,
+        startIndex: timestamp,
+        sampleCount: FRAME_SAMPLE_COUNT,
+      });
     return { payloadType: ULAW_PAYLOAD_TYPE, timestamp, payload };
   }
 
@@ -82,6 +89,14 @@ export async function openRtpStream({ remotePort, toneName }) {
       samples = [];
       return listTones(readSamples, SAMPLE_RATE);
     },
+    /** Queues mu-law `audio` of whole frames. Returns the count of sent frames at which it ends. */
+    play(audio) {
+      for (let offset = 0; offset < audio.length; offset += FRAME_SAMPLE_COUNT) {
+        pendingAudioPayloads.push(audio.subarray(offset, offset + FRAME_SAMPLE_COUNT));
+      }
+      return frameIndex + pendingAudioPayloads.length;
+    },
+    getSentFrameCount: () => frameIndex,
     pressKey(key) {
       const timestamp = frameIndex * FRAME_SAMPLE_COUNT;
       for (let count = 1; count <= KEY_FRAME_COUNT; count += 1) {
