@@ -142,6 +142,23 @@ export function buildListener({ id = randomUUID(), displayName, isDisclosureRequ
   return { userId: id, displayName, disclosedAt: null, isDisclosureRequired };
 }
 
+export function buildVoicemail(fields) {
+  const id = fields?.id ?? randomUUID();
+  return {
+    id,
+    campaignId: CAMPAIGN_ID,
+    name: 'Sorry I missed you',
+    audioUrl: `/campaigns/${CAMPAIGN_ID}/voicemails/${id}/audio`,
+    contentType: 'audio/mp4',
+    durationSec: 20,
+    isDefault: true,
+    isIdentificationConfirmed: true,
+    creatorName: USER.displayName,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}
+
 /** Returns the content of a fake API in which `USER` has `role` in one campaign. `home` is merged by section. */
 export function createRecords({ role = 'principal', home = {}, ...fields } = {}) {
   const totals = { pledgedTodayCents: 0, raisedTodayCents: 0 };
@@ -174,7 +191,7 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
       staff:
         role === 'principal'
           ? null
-          : { liveCalls: [], unassignedCallCount: 0, inboxCallCount: 0, ...totals, ...home.staff },
+          : { liveCalls: [], unassignedCallCount: 0, syncErrorCount: 0, awaitingExportCount: 0, inboxCallCount: 0, ...totals, ...home.staff },
     },
     ...fields,
   };

@@ -7,10 +7,12 @@ import { contactRoutes } from './contacts/routes.js';
 import { extensionRoutes } from './extension/routes.js';
 import { homeRoutes } from './home/routes.js';
 import { importRoutes } from './imports/routes.js';
+import { integrationRoutes } from './integrations/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { lineRoutes } from './lines/routes.js';
 import { noteRoutes } from './notes/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
+import { syncRoutes } from './sync/routes.js';
 import { systemRoutes } from './system/routes.js';
 import { teamRoutes } from './team/routes.js';
 import { textRoutes } from './texts/routes.js';
@@ -34,6 +36,8 @@ export const routes = [
   ...textRoutes,
   ...textTemplateRoutes,
   ...importRoutes,
+  ...integrationRoutes,
+  ...syncRoutes,
   ...extensionRoutes,
   ...voicemailRoutes,
 ];

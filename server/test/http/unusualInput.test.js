@@ -69,6 +69,10 @@ function createValidFields({ call, session, staff, attempt }) {
     hasConsent: true,
     token: 'device-token',
     platform: 'ios',
+    campaignId: call.campaignId,
+    system: 'ngp7',
+    apiKey: 'test-input-1',
+    jobIds: [],
   };
 }
 

@@ -22,6 +22,9 @@ export const POSITION_STEP = 65_536;
 /** An open call that is in no session. Queries repeat this condition to use `calls_unassigned_index`. */
 export const IS_UNASSIGNED = `session_id is null and deleted_at is null and status in ('pending', 'in_progress', 'skipped')`;
 
+/** The Extension inbox: the unassigned calls that the browser extension added. */
+export const IS_IN_INBOX = `${IS_UNASSIGNED} and source = 'extension' and callback_at is null`;
+
 /** The next value exceeds every stored position, so appending to a list needs neither a lock nor `max()`. */
 export const callPositions = pgSequence('call_positions', { increment: POSITION_STEP });
 export const callPriority = pgEnum('call_priority', CALL_PRIORITIES);
@@ -61,6 +64,7 @@ export const calls = pgTable(
     index('calls_unassigned_index')
       .on(table.campaignId, table.position, table.id)
       .where(sql.raw(IS_UNASSIGNED)),
+    index('calls_inbox_index').on(table.campaignId, table.position, table.id).where(sql.raw(IS_IN_INBOX)),
     index('calls_principal_queue_index')
       .on(table.campaignId, table.principalId)
       .where(sql.raw(`${IS_UNASSIGNED} and principal_id is not null`)),

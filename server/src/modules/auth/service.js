@@ -3,6 +3,7 @@ import { runTransaction } from '../../db/database.js';
 import { emailCodes, pendingSignUps, users } from '../../db/schema/accounts.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { publishAccessChange } from '../live/events.js';
+import { revokeUserBrowsers } from '../extension/pairing.js';
 import { consumeRateLimit, refundRateLimit, resetRateLimit } from '../rateLimits/service.js';
 import { issueAuthToken, revokeAllAuthTokens, revokeAuthToken } from './authTokens.js';
 import { checkEmailCode, consumeCodeEmailLimits, requestEmailCode } from './emailCodes.js';
@@ -91,6 +92,7 @@ export async function resetPassword(context, { email, code, password }) {
       .where(eq(users.email, email))
       .returning();
     await revokeAllAuthTokens(transaction, user.id);
+    await revokeUserBrowsers(transaction, { userId: user.id });
     return issueCredentials(transaction, user);
   });
   publishAccessChange(context, credentials.user.id);

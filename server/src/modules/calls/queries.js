@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { queryRow, queryRows } from '../../db/database.js';
-import { IS_UNASSIGNED } from '../../db/schema/calls.js';
+import { IS_IN_INBOX, IS_UNASSIGNED } from '../../db/schema/calls.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import { IdSchema } from '../../http/schemas.js';
@@ -43,10 +43,12 @@ const ALL_CALLS_QUERY = buildListQuery('true');
 const SESSION_CALLS_QUERY = buildListQuery('session_id = $6');
 const CONTACT_CALLS_QUERY = buildListQuery('contact_id = any($6)');
 const UNASSIGNED_CALLS_QUERY = buildListQuery(IS_UNASSIGNED);
+const INBOX_CALLS_QUERY = buildListQuery(IS_IN_INBOX);
 const SINGLE_CALL_QUERY = `select ${CALL_COLUMNS} from calls call where ${IS_CALL_VISIBLE} and id = $3`;
 
 function selectListQuery({ sessionId, contactIds }) {
   if (sessionId === 'none') return [UNASSIGNED_CALLS_QUERY];
+  if (sessionId === 'inbox') return [INBOX_CALLS_QUERY];
   if (sessionId) return [SESSION_CALLS_QUERY, sessionId];
   if (contactIds) return [CONTACT_CALLS_QUERY, contactIds];
   return [ALL_CALLS_QUERY];

@@ -40,9 +40,11 @@ const ContactIdsSchema = z
 
 export const CallQuerySchema = PageQuerySchema.extend({
   sessionId: z
-    .union([IdSchema, z.literal('none')])
+    .union([IdSchema, z.enum(['none', 'inbox'])])
     .optional()
-    .describe('`none` selects the pending and skipped calls that are in no session'),
+    .describe(
+      '`none` selects the pending and skipped calls that are in no session, and `inbox` those from the extension',
+    ),
   contactIds: ContactIdsSchema.optional().describe('Comma-separated contact ids'),
 }).refine(
   ({ sessionId, contactIds }) => !(sessionId && contactIds),

@@ -37,7 +37,14 @@ export const HomeSchema = z
         "The user's own figures. For an owner, present if they have a session or the campaign has no principal",
       ),
     staff: z
-      .object({ liveCalls: z.array(LiveCallSchema), unassignedCallCount: z.int(), ...TOTAL_FIELDS })
+      .object({
+        liveCalls: z.array(LiveCallSchema),
+        unassignedCallCount: z.int(),
+        syncErrorCount: z.int(),
+        awaitingExportCount: z.int(),
+        inboxCallCount: z.int().describe('Included in `unassignedCallCount`'),
+        ...TOTAL_FIELDS,
+      })
       .nullable()
       .describe("The campaign's figures, for the owner and staff"),
   })

@@ -53,6 +53,8 @@ const STAFF_FIGURES = `
   select
     (select coalesce(json_agg(live_call), '[]') from (${LIVE_CALLS}) live_call) as "liveCalls",
     (select count(*) from calls where campaign_id = $1 and ${IS_UNASSIGNED}) as "unassignedCallCount",
+    (select count(*) from sync_jobs where campaign_id = $1 and state = 'error') as "syncErrorCount",
+    (select count(*) from sync_jobs where campaign_id = $1 and state = 'awaiting_export') as "awaitingExportCount",
     (select count(*) from calls where campaign_id = $1 and ${IS_IN_INBOX}) as "inboxCallCount",
     ${selectTotals('true')}
   where viewer.role <> 'principal'`;

@@ -27,6 +27,7 @@ export const RATE_LIMITS = {
   pairingCodesPerUser: { points: 30, duration: HOUR_SEC },
   pairingFailuresPerAddress: { points: 30, duration: 15 * MINUTE_SEC },
   profilesPerBrowser: { points: 60, duration: MINUTE_SEC },
+  keyChecksPerUser: { points: 30, duration: HOUR_SEC },
   dialsPerUser: { points: 30, duration: MINUTE_SEC },
   dailyDialsPerUser: { points: 2000, duration: DAY_SEC },
   textsPerUser: { points: 60, duration: MINUTE_SEC },

@@ -4,6 +4,7 @@ import { campaigns, memberships } from '../../db/schema/campaigns.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { discardAttempt, endAttempt } from '../attempts/liveState.js';
 import { lockCampaign, lockOwnedCampaign } from '../campaigns/queries.js';
+import { revokeUserBrowsers } from '../extension/pairing.js';
 import { publishAccessChange, publishCampaignChange } from '../live/events.js';
 import { handOverCallLists } from './handover.js';
 
@@ -42,6 +43,7 @@ export async function writeMembership(transaction, context, campaign, { userId, 
     : await transaction.delete(memberships).where(isSelected);
   if (rowCount === 0) throw createNotFoundError('member', userId);
 
+  if (role === 'principal') await revokeUserBrowsers(transaction, { campaignId, userId });
   if (role !== 'principal') await handOverCallLists(transaction, context, { campaignId, userId, ownerId });
   const attempts = await queryRows(transaction, ABANDONED_ATTEMPTS_QUERY, [campaignId, userId, role]);
   return { campaignId, userId, attempts };
