@@ -23,9 +23,10 @@ module.exports = defineConfig([
       'prefer-const': 'error',
     },
   },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['test/**', 'extension/test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['extension/**'], languageOptions: { globals: { ...globals.browser, ...globals.webextensions } } },
   {
-    files: ['scripts/**', 'e2e/**', '**/*.config.js'],
+    files: ['scripts/**', 'e2e/**', 'extension/test/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
     rules: { 'no-console': 'off' },
   },

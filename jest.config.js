@@ -13,4 +13,13 @@ const defineProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
 });
 
-module.exports = { projects: [defineProject('ios'), defineProject('android')], testTimeout: 60_000 };
+const extensionProject = {
+  displayName: 'extension',
+  testEnvironment: 'jsdom',
+  roots: ['<rootDir>/extension'],
+};
+
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android'), extensionProject],
+  testTimeout: 60_000,
+};

@@ -1,4 +1,5 @@
-// Renders the PNG files in assets/ from the SVG files in assets/source/. Run: node scripts/renderIcons.mjs
+// Renders the PNG files in assets/ and extension/icons/ from the SVG files in assets/source/.
+// Run: node scripts/renderIcons.mjs
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
@@ -17,6 +18,13 @@ const ICONS = [
   { fileName: 'adaptive-icon-monochrome.png', markScale: ADAPTIVE_MARK_SCALE },
   { fileName: 'splash-icon.png', markScale: 0.64, hasBackground: true, cornerRadius: 0.225 },
   { fileName: 'notification-icon.png', markScale: 0.9, size: 96 },
+  ...[16, 32, 48, 128].map((size) => ({
+    fileName: `../extension/icons/${size}.png`,
+    markScale: 0.72,
+    hasBackground: true,
+    cornerRadius: 0.225,
+    size,
+  })),
 ];
 
 async function readDataUrl(fileName) {
