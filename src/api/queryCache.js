@@ -1,4 +1,4 @@
-import { NO_SESSION_ID, queryKeys } from './queryKeys';
+import { INBOX_ID, NO_SESSION_ID, queryKeys } from './queryKeys';
 
 const UNASSIGNED_STATUSES = ['pending', 'in_progress', 'skipped'];
 
@@ -41,6 +41,10 @@ export function refreshSummaries(queryClient, campaignId) {
 
 export function isCallInList(call, { sessionId, contactId }) {
   if (contactId) return call.contactId === contactId;
+  if (sessionId === INBOX_ID)
+    return (
+      call.source === 'extension' && !call.callbackAt && isCallInList(call, { sessionId: NO_SESSION_ID })
+    );
   if (sessionId !== NO_SESSION_ID) return call.sessionId === sessionId;
   return call.sessionId === null && UNASSIGNED_STATUSES.includes(call.status);
 }

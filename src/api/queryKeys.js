@@ -1,5 +1,7 @@
 /** The `sessionId` of the list of calls that are in no session. */
 export const NO_SESSION_ID = 'none';
+/** The `sessionId` of the Extension inbox: the calls in no session that the browser extension added. */
+export const INBOX_ID = 'inbox';
 
 // Stored with the persisted cache: after changing a key's shape, raise CACHE_VERSION in queryPersistence.js.
 export const queryKeys = {
@@ -14,6 +16,7 @@ export const queryKeys = {
   home: (campaignId) => ['campaign', campaignId, 'home'],
   members: (campaignId) => ['campaign', campaignId, 'members'],
   team: (campaignId) => ['campaign', campaignId, 'team'],
+  pairedBrowsers: (campaignId) => ['campaign', campaignId, 'pairedBrowsers'],
   sessions: (campaignId) => ['campaign', campaignId, 'sessions'],
   openSessions: (campaignId) => ['campaign', campaignId, 'sessions', 'open'],
   pastSessions: (campaignId) => ['campaign', campaignId, 'sessions', 'past'],
@@ -26,5 +29,6 @@ export const queryKeys = {
   contactSearch: (campaignId, search) => ['campaign', campaignId, 'contacts', 'search', search],
   contactAttempts: (campaignId, contactId) => ['campaign', campaignId, 'contacts', 'attempts', contactId],
   attempt: (campaignId, attemptId) => ['campaign', campaignId, 'attempt', attemptId],
+  voicemails: (campaignId) => ['campaign', campaignId, 'voicemails'],
   noteHistory: (campaignId, attemptId) => ['campaign', campaignId, 'noteHistory', attemptId],
 };

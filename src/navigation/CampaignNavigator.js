@@ -11,6 +11,8 @@ import { CreateCampaignPage } from '../pages/Campaigns/CreateCampaignPage';
 import { ContactSearchPage } from '../pages/Contacts/ContactSearchPage';
 import { DialerPage } from '../pages/Dialer/DialerPage';
 import { ResultPage } from '../pages/Dialer/ResultPage';
+import { PairBrowserPage } from '../pages/Extension/PairBrowserPage';
+import { PairedBrowsersPage } from '../pages/Extension/PairedBrowsersPage';
 import { ImportPage } from '../pages/Import/ImportPage';
 import { ListenerResultPage } from '../pages/Listen/ListenerResultPage';
 import { ListenPage } from '../pages/Listen/ListenPage';
@@ -27,6 +29,8 @@ import { UnsentChangesPage } from '../pages/Sync/UnsentChangesPage';
 import { InviteMemberPage } from '../pages/Team/InviteMemberPage';
 import { TeamMemberPage } from '../pages/Team/TeamMemberPage';
 import { TransferOwnershipPage } from '../pages/Team/TransferOwnershipPage';
+import { EditVoicemailPage } from '../pages/Voicemails/EditVoicemailPage';
+import { RecordVoicemailPage } from '../pages/Voicemails/RecordVoicemailPage';
 import { clearFeedback } from '../stores/feedbackStore';
 import { accountScreens } from './accountScreens';
 import { SidebarNavigator } from './SidebarNavigator';
@@ -57,6 +61,8 @@ export function CampaignNavigator() {
         <StackScreen name="CallSettings" component={CallSettingsPage} />
         <StackScreen name="VerifyPhone" component={VerifyPhonePage} />
         <StackScreen name="Import" component={ImportPage} />
+        <StackScreen name="PairedBrowsers" component={PairedBrowsersPage} />
+        <StackScreen name="PairBrowser" component={PairBrowserPage} />
         <StackScreen name="NotificationSettings" component={NotificationSettingsPage} />
         <StackScreen name="UnsentChanges" component={UnsentChangesPage} />
         <StackScreen name="CampaignPicker" component={CampaignPickerPage} />
@@ -67,6 +73,8 @@ export function CampaignNavigator() {
         <StackScreen name="InviteMember" component={InviteMemberPage} />
         <StackScreen name="TeamMember" component={TeamMemberPage} />
         <StackScreen name="TransferOwnership" component={TransferOwnershipPage} />
+        <StackScreen name="RecordVoicemail" component={RecordVoicemailPage} />
+        <StackScreen name="EditVoicemail" component={EditVoicemailPage} />
         {accountScreens}
       </StackContainer>
     </CallControllerProvider>

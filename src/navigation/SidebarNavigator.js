@@ -5,10 +5,12 @@ import { useCampaign } from '../contexts/CampaignContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useLinkedSession } from '../hooks/useSessionLinks';
 import { UnassignedCallsPage } from '../pages/Calls/UnassignedCallsPage';
+import { ExtensionInboxPage } from '../pages/Extension/ExtensionInboxPage';
 import { HomePage } from '../pages/Home/HomePage';
 import { SchedulePage } from '../pages/Sessions/SchedulePage';
 import { SettingsPage } from '../pages/Settings/SettingsPage';
 import { TeamPage } from '../pages/Team/TeamPage';
+import { VoicemailsPage } from '../pages/Voicemails/VoicemailsPage';
 
 const MAX_SIDEBAR_WIDTH = 300;
 
@@ -30,6 +32,8 @@ export function SidebarNavigator() {
       <Drawer.Screen name="Home" component={HomePage} />
       <Drawer.Screen name="Schedule" component={SchedulePage} />
       <Drawer.Screen name="UnassignedCalls" component={UnassignedCallsPage} />
+      <Drawer.Screen name="Voicemails" component={VoicemailsPage} />
+      {role !== 'principal' && <Drawer.Screen name="ExtensionInbox" component={ExtensionInboxPage} />}
       {role === 'owner' && <Drawer.Screen name="Team" component={TeamPage} />}
       <Drawer.Screen name="Settings" component={SettingsPage} />
     </Drawer.Navigator>

@@ -47,6 +47,7 @@ export function Sidebar({ navigation, state }) {
   const confirmSignOut = useSignOut();
   const unsentCount = useUnsentWrites().length;
   const unassignedCount = useHome().data?.staff?.unassignedCallCount;
+  const inboxCount = useHome().data?.staff?.inboxCallCount;
   const isPrincipal = campaign.role === 'principal';
 
   function openPage(routeName, params) {
@@ -92,6 +93,15 @@ export function Sidebar({ navigation, state }) {
       </AppText>
       <SidebarItem icon="person-add" label="Add a call" {...linkTo('AddCall')} />
       {!isPrincipal && <SidebarItem icon="document-text" label="Import a CSV" {...linkTo('Import')} />}
+      {!isPrincipal && (
+        <SidebarItem
+          icon="extension-puzzle"
+          label="Extension inbox"
+          count={inboxCount}
+          {...linkTo('ExtensionInbox')}
+        />
+      )}
+      <SidebarItem icon="recording" label="Voicemails" {...linkTo('Voicemails')} />
       {campaign.role === 'owner' && <SidebarItem icon="people" label="Team" {...linkTo('Team')} />}
 
       <View style={styles.account}>
