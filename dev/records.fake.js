@@ -191,7 +191,15 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
       staff:
         role === 'principal'
           ? null
-          : { liveCalls: [], unassignedCallCount: 0, syncErrorCount: 0, awaitingExportCount: 0, inboxCallCount: 0, ...totals, ...home.staff },
+          : {
+              liveCalls: [],
+              unassignedCallCount: 0,
+              syncErrorCount: 0,
+              awaitingExportCount: 0,
+              inboxCallCount: 0,
+              ...totals,
+              ...home.staff,
+            },
     },
     ...fields,
   };

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { END_REASONS } from '../src/constants.js';
 import { createNotFoundError, createValidationError } from '../src/http/errors.js';
 import { createTextRoutes } from './createTextRoutes.js';
+import { createCrmRoutes } from './crm/createCrmRoutes.js';
 import { createTestCampaign } from './demo/campaigns.js';
 import { getPageState } from './page/getPageState.js';
 import { renderPage } from './page/renderPage.js';
@@ -60,12 +61,12 @@ function filterByRecipient(items, fieldName, recipient) {
 }
 
 /** Returns the routes that show and control the fakes. They have no authentication. */
-export function createDevRoutes({ context, emails, kannel, pushes }) {
+export function createDevRoutes({ context, emails, crmFakes, kannel, pushes }) {
   const { clock, telephony } = context.adapters;
   const routes = new Hono();
 
   routes.get('/', async ({ html }) =>
-    html(renderPage(await getPageState({ context, emails, kannel, pushes }))),
+    html(renderPage(await getPageState({ context, emails, crmFakes, kannel, pushes }))),
   );
   for (const [filePath, contentType] of Object.entries(STATIC_FILE_TYPES)) {
     routes.get(`/${filePath}`, async ({ body }) =>
@@ -75,6 +76,7 @@ export function createDevRoutes({ context, emails, kannel, pushes }) {
     );
   }
 
+  routes.route('/crm', createCrmRoutes(crmFakes));
   routes.get('/emails', ({ req, json }) => json(filterByRecipient(emails, 'to', req.query('to'))));
   routes.get('/pushes', ({ json }) => json(pushes));
   routes.route('/texts', createTextRoutes(kannel));

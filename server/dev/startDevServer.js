@@ -8,6 +8,7 @@ import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/startServer.js';
 import { createFakeClock } from './clock.fake.js';
 import { createDevRoutes } from './createDevRoutes.js';
+import { startFakeCrms } from './crm/startFakeCrms.js';
 import { seedDemoCampaign } from './demo/campaigns.js';
 import { startFakeKannel } from './kannel.fake.js';
 import { startFakePushGateway } from './pushGateway.fake.js';
@@ -57,6 +58,8 @@ export async function startDevServer({
     cleanups.push(stopSmtpServer);
     const pushGateway = await startFakePushGateway();
     cleanups.push(pushGateway.stop);
+    const crms = await startFakeCrms();
+    cleanups.push(crms.stop);
     const kannel = await startFakeKannel();
     cleanups.push(kannel.stop);
 
@@ -66,13 +69,17 @@ export async function startDevServer({
     const telephony = createFakeTelephony(telephonyOptions);
     const adapters = {
       clock,
+      crm: crms.adapter,
       telephony,
       sms: kannel.sms,
       mailer: createSmtpMailer(config),
       pushSender: createPushGateway(config.pushGateway),
     };
     const { app, context } = createApp({ config, database, adapters, logger });
-    app.route('/dev', createDevRoutes({ context, emails, kannel, pushes: pushGateway.pushes }));
+    app.route(
+      '/dev',
+      createDevRoutes({ context, emails, kannel, crmFakes: crms.fakes, pushes: pushGateway.pushes }),
+    );
     if (isDemoSeeded) await seedDemoCampaign(context);
 
     const server = await startServer({ app, context }).catch(async (error) => {

@@ -2,6 +2,9 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { parseJsonText } from './utils/parseJsonText.js';
 
+/** A CRM receives its key in a header, so plain HTTP is accepted only on loopback. */
+const CrmUrlSchema = z.url().regex(/^(https:\/\/|http:\/\/127\.0\.0\.1[:/])/, 'must be an https:// URL');
+
 const EnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -9,6 +12,13 @@ const EnvironmentSchema = z.object({
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }).optional(),
   PUSH_IOS_TOPIC: z.string().min(1).default('app.pledgeline'),
   VOICEMAIL_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }).optional(),
+  CRM_ENCRYPTION_KEY: z
+    .string()
+    .regex(/^[\da-f]{64}$/i, 'must be 64 hexadecimal digits')
+    .optional(),
+  NGP8_BASE_URL: CrmUrlSchema.default('https://api.securevan.com/v4'),
+  NGP7_BASE_URL: CrmUrlSchema.default('https://api.myngp.com/v2'),
+  CAMPAIGN_DEPUTY_BASE_URL: CrmUrlSchema.default('https://us.api.campaigndeputy.app/v1'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   CORS_ORIGINS: z.string().default(''),
@@ -85,6 +95,17 @@ function getAsteriskSettings(data) {
   };
 }
 
+function getCrmSettings(data) {
+  return {
+    encryptionKey: Buffer.from(data.CRM_ENCRYPTION_KEY, 'hex'),
+    baseUrls: {
+      ngp8: data.NGP8_BASE_URL,
+      ngp7: data.NGP7_BASE_URL,
+      campaigndeputy: data.CAMPAIGN_DEPUTY_BASE_URL,
+    },
+  };
+}
+
 /** Returns the configuration in `environment`. Throws an error that names each missing or invalid variable. */
 export function readConfig(environment) {
   const hasAsterisk = Object.keys(ASTERISK_VARIABLES).some((name) => environment[name] !== undefined);
@@ -106,6 +127,7 @@ export function readConfig(environment) {
     mailFrom: data.MAIL_FROM,
     pushGateway: data.PUSH_GATEWAY_URL && { url: data.PUSH_GATEWAY_URL, iosTopic: data.PUSH_IOS_TOPIC },
     voicemailBaseUrl: data.VOICEMAIL_BASE_URL?.replace(/\/$/, ''),
+    crm: data.CRM_ENCRYPTION_KEY && getCrmSettings(data),
     host: data.HOST,
     port: data.PORT,
     corsOrigins: data.CORS_ORIGINS.split(',').filter(Boolean),

@@ -75,6 +75,7 @@ export const LIMITS = {
   maxDetailLength: 200,
   maxEmailLength: 254,
   maxNotesLength: 10_000,
+  maxApiKeyLength: 1000,
   maxPhoneCount: 12,
   maxPhoneLabelLength: 40,
   maxSegmentCount: 10,

@@ -1,4 +1,5 @@
 import { createAsteriskTelephony } from './adapters/asterisk/createAsteriskTelephony.js';
+import { createCrmAdapter } from './adapters/crm/createCrmAdapter.js';
 import { createKannelSms } from './adapters/kannelSms.js';
 import { createPushGateway } from './adapters/pushGateway.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
@@ -22,6 +23,7 @@ async function runServer() {
 
   const adapters = {
     clock: systemClock,
+    crm: config.crm ? createCrmAdapter(config.crm) : null,
     mailer: createSmtpMailer(config),
     pushSender: config.pushGateway ? createPushGateway(config.pushGateway) : null,
     sms: config.kannel ? createKannelSms(config.kannel) : null,
@@ -32,6 +34,7 @@ async function runServer() {
   const server = await startServer(createApp({ config, database, adapters, logger }));
   const stopSignal = waitForStopSignal();
   logger.info({ host: config.host, port: server.port }, 'server is listening');
+  if (!adapters.crm) logger.warn('CRM integrations are unavailable: CRM_ENCRYPTION_KEY is not set');
 
   await stopSignal;
   await server.stop();

@@ -10,6 +10,7 @@ import { issueAuthToken } from '../../src/modules/auth/authTokens.js';
 import { hashPassword } from '../../src/modules/auth/passwords.js';
 import { syncReminders } from '../../src/modules/reminders/scheduling.js';
 import { insertCallHistory } from './insertCallHistory.js';
+import { DEMO_CRM_ACCOUNT_ID, insertSyncHistory } from './insertSyncHistory.js';
 import { insertThreads } from './insertThreads.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins.js';
 
@@ -70,12 +71,13 @@ export async function hasDemoCampaign(executor) {
 }
 
 /** Creates the demo campaign with `DEMO_LOGINS`, unless it exists. */
-export function seedDemoCampaign({ database, adapters: { clock } }) {
+export function seedDemoCampaign({ database, adapters: { clock, crm } }) {
   return runTransaction(database, async (transaction) => {
     if (await hasDemoCampaign(transaction)) return;
     const { campaign, members } = await insertTeam(transaction, DEMO_LOGINS, DEMO_CALLER_ID);
     await insertCallHistory(transaction, { campaign, principalId: members.principal.id, clock });
     await insertThreads(transaction, { campaign, principalId: members.principal.id, clock });
+    await insertSyncHistory(transaction, { campaign, clock, crm, accountId: DEMO_CRM_ACCOUNT_ID });
     const demoSessions = await transaction
       .select()
       .from(sessions)
@@ -87,9 +89,10 @@ export function seedDemoCampaign({ database, adapters: { clock } }) {
 
 /**
  * Creates an independent campaign with unique emails and signed-in users: a copy of the demo campaign if
- * `hasCallHistory` is true, otherwise an empty one. Returns `{ campaignId, password, owner, principal, staff }`.
+ * `hasCallHistory` is true, otherwise an empty one. Returns
+ * `{ campaignId, password, ngp8Key, owner, principal, staff }`.
  */
-export function createTestCampaign({ database, adapters: { clock } }, { hasCallHistory }) {
+export function createTestCampaign({ database, adapters: { clock, crm } }, { hasCallHistory }) {
   const emailSuffix = randomBytes(4).toString('hex');
   const logins = DEMO_LOGINS.map((login) => ({
     ...login,
@@ -101,7 +104,10 @@ export function createTestCampaign({ database, adapters: { clock } }, { hasCallH
       await insertCallHistory(transaction, { campaign, principalId: members.principal.id, clock });
     if (hasCallHistory)
       await insertThreads(transaction, { campaign, principalId: members.principal.id, clock });
+    const ngp8Key = hasCallHistory
+      ? await insertSyncHistory(transaction, { campaign, clock, crm, accountId: emailSuffix })
+      : null;
     for (const member of Object.values(members)) member.token = await issueAuthToken(transaction, member.id);
-    return { campaignId: campaign.id, password: DEMO_PASSWORD, ...members };
+    return { campaignId: campaign.id, password: DEMO_PASSWORD, ngp8Key, ...members };
   });
 }

@@ -26,13 +26,14 @@ async function listLiveCalls({ database, adapters }) {
 }
 
 /** Returns the values that `renderPage` shows. */
-export async function getPageState({ context, emails, kannel, pushes }) {
+export async function getPageState({ context, emails, crmFakes, kannel, pushes }) {
   const { clock, telephony } = context.adapters;
   return {
     emailedCodes: listEmailedCodes(emails).slice(0, MAX_CODE_COUNT),
     codeCalls: telephony.codeCalls.slice(0, MAX_CODE_COUNT),
     emails: emails.slice(0, MAX_EMAIL_COUNT),
     pushes,
+    crmFakes,
     kannel,
     liveCalls: await listLiveCalls(context),
     nextScenario: telephony.getNextScenario(),

@@ -4,6 +4,7 @@ import { html } from 'hono/html';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { DEMO_TIME_ZONE } from '../demo/campaigns.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins.js';
+import { renderCrms } from './renderCrms.js';
 import { renderPushes } from './renderPushes.js';
 import { renderTexts } from './renderTexts.js';
 
@@ -213,8 +214,8 @@ export function renderPage(state) {
         <p id="error" role="alert" hidden></p>
         <main>
           ${renderCodes(state)} ${renderLogins(state)} ${renderNextCall(state)} ${renderLiveCalls(state)}
-          ${renderTexts(state)} ${renderClock(state)} ${renderPushes(state)} ${renderEmails(state)}
-          ${renderSampleFile()}
+          ${renderTexts(state)} ${renderClock(state)} ${renderPushes(state)} ${renderCrms(state)}
+          ${renderEmails(state)} ${renderSampleFile()}
         </main>
       </body>
     </html>`;

@@ -7,6 +7,8 @@ import { sendInvitation } from './team/tasks.js';
 import { deliverText, expireTextSubmission } from './texts/delivery.js';
 import { pushTextReply } from './texts/inbound.js';
 import { sendCalendarEntry, sendReminder } from './reminders/tasks.js';
+import { createNotesJobs } from './sync/createJobs.js';
+import { runSyncQueue } from './sync/tasks.js';
 import { saveDetachedResult } from './voicemails/detach.js';
 
 /** The job queue's tasks by name. The names are stored with pending jobs, so a rename needs a migration. */
@@ -23,6 +25,8 @@ export const tasks = {
   saveDetachedResult,
   sendReminder,
   sendCalendarEntry,
+  createNotesJobs,
+  runSyncQueue,
   deliverText,
   expireTextSubmission,
   pushTextReply,

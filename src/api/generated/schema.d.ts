@@ -1294,6 +1294,159 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/campaigns/{id}/integrations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the connected CRMs */
+        get: operations["listIntegrations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/integrations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Check and store a CRM's key. A new key for a connected CRM requeues its failed jobs */
+        post: operations["connectIntegration"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/integrations/{integrationId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete a CRM's key and its jobs */
+        delete: operations["disconnectIntegration"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/sync-jobs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the sync jobs that are not dismissed, newest first */
+        get: operations["listSyncJobs"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/sync-jobs/retry": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send every failed or waiting job now, unless its CRM needs a new key */
+        post: operations["retrySyncJobs"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/sync-jobs/{jobId}/retry": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send a failed or waiting job now */
+        post: operations["retrySyncJob"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/sync-jobs/{jobId}/dismiss": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel a failed or waiting job */
+        post: operations["dismissSyncJob"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/crm-export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a CSV of a CRM's jobs that await export. Changes nothing */
+        get: operations["getCrmExport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{id}/crm-export/confirm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark the jobs of an export as done, once the user has the file */
+        post: operations["confirmCrmExport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/campaigns/{id}/pairing-codes": {
         parameters: {
             query?: never;
@@ -1755,6 +1908,8 @@ export interface components {
             staff: {
                 liveCalls: components["schemas"]["LiveCall"][];
                 unassignedCallCount: number;
+                syncErrorCount: number;
+                awaitingExportCount: number;
                 /** @description Included in `unassignedCallCount` */
                 inboxCallCount: number;
                 pledgedTodayCents: number;
@@ -2579,6 +2734,83 @@ export interface components {
             conflictResolution?: "update" | "separate";
             /** @description JSON object that overrides `conflictResolution` by row number: `{"7":"separate"}` */
             rowResolutions?: string;
+        };
+        IntegrationList: {
+            /** @description False if the server has no CRM_ENCRYPTION_KEY */
+            isAvailable: boolean;
+            items: components["schemas"]["Integration"][];
+        };
+        Integration: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            system: "ngp8" | "ngp7" | "campaigndeputy";
+            /** @enum {string} */
+            status: "ok" | "invalid";
+            accountName: string | null;
+            /** Format: date-time */
+            connectedAt: string;
+            /** Format: date-time */
+            lastSyncedAt: string | null;
+            /** @description Jobs that are queued or sending */
+            pendingCount: number;
+            errorCount: number;
+            awaitingExportCount: number;
+        };
+        IntegrationInput: {
+            /** Format: uuid */
+            campaignId: string;
+            /** @enum {string} */
+            system: "ngp8" | "ngp7" | "campaigndeputy";
+            apiKey: string;
+            /** @description Required for ngp8 */
+            applicationName?: string;
+        };
+        SyncJobPage: {
+            items: components["schemas"]["SyncJob"][];
+            nextCursor: string | null;
+        };
+        SyncJob: {
+            /** Format: uuid */
+            id: string;
+            /** @description Rises in the order of creation */
+            position: number;
+            /** Format: uuid */
+            attemptId: string | null;
+            /** Format: uuid */
+            contactId: string;
+            contactName: string;
+            /** @enum {string} */
+            target: "ngp8" | "ngp7" | "campaigndeputy";
+            /** @enum {string} */
+            kind: "result" | "correction" | "notes" | "do_not_call";
+            /** @enum {string|null} */
+            outcome: "pledged" | "declined" | "callback" | "no_answer" | "voicemail" | "wrong_number" | "refused" | null;
+            pledgeCents: number | null;
+            /** @enum {string} */
+            state: "queued" | "sending" | "done" | "error" | "awaiting_export" | "dismissed";
+            /** @description The number of retries that have failed */
+            tries: number;
+            /** @enum {string|null} */
+            lastError: "key_rejected" | "not_permitted" | "rejected" | "result_code_missing" | "timeout" | "unreachable" | "unavailable" | "rate_limited" | "person_pending" | "internal_error" | null;
+            /** @description The CRM's explanation, or the missing result code */
+            errorDetail: string | null;
+            /** Format: date-time */
+            nextRunAt: string | null;
+            /** @description An earlier job of the contact has failed and must be sent first */
+            isBlocked: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            finishedAt: string | null;
+        };
+        CrmExport: {
+            fileName: string;
+            text: string;
+            jobIds: string[];
+        };
+        CrmExportConfirmation: {
+            jobIds: string[];
         };
         PairingCode: {
             code: string;
@@ -5712,6 +5944,291 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["ImportBatch"];
                 };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listIntegrations: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IntegrationList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    connectIntegration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["IntegrationInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Integration"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    disconnectIntegration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                integrationId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listSyncJobs: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+                /** @description `pending` includes `awaiting_export` */
+                group?: "error" | "pending" | "done";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncJobPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    retrySyncJobs: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    retrySyncJob: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                jobId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    dismissSyncJob: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                jobId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getCrmExport: {
+        parameters: {
+            query: {
+                system: "ngp8" | "ngp7" | "campaigndeputy";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CrmExport"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    confirmCrmExport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CrmExportConfirmation"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Error */
             default: {

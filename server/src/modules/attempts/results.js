@@ -10,6 +10,7 @@ import { setWrongNumber } from '../contacts/service.js';
 import { publishAttemptChange, publishContactChange, publishNotesChange } from '../live/events.js';
 import { replaceNotes } from '../notes/service.js';
 import { refreshPledges, resolvePledgeId } from '../pledges/service.js';
+import { createResultJobs } from '../sync/createJobs.js';
 import { endAttempt } from './liveState.js';
 import { ATTEMPT_COLUMNS } from './queries.js';
 
@@ -149,6 +150,7 @@ async function storeResult(transaction, context, { attemptId, call, result }) {
   const previous = stored ?? describeLoggedAttempt(context, attemptId, call, result);
   const saved = await writeResult(transaction, context, previous, result);
   await applyResultEffects(transaction, context, { contact: call.contact, previous, saved });
+  await createResultJobs(transaction, context, attemptId);
   return { attempt: saved, areNotesChanged: Boolean(notesChange?.changedAttempt) };
 }
 

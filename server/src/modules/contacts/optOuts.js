@@ -1,5 +1,6 @@
 import { queryRows, runTransaction } from '../../db/database.js';
 import { publishListChange } from '../live/events.js';
+import { createDoNotCallJobs } from '../sync/createJobs.js';
 import { lockContact } from './queries.js';
 
 /** The `contact_id` of an opt-out that belongs to the number itself, such as the number that sent a STOP. */
@@ -72,6 +73,7 @@ export async function markDoNotCall(context, contactId) {
   await runTransaction(context.database, async (transaction) => {
     await lockContact(transaction, contactId);
     await addOptOuts(transaction, [contactId], 'staff');
+    await createDoNotCallJobs(transaction, context, [contactId]);
   });
   // Other contacts can share the opted-out numbers, so the event names no contact.
   publishListChange(context, context.campaign.id);

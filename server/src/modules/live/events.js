@@ -12,6 +12,7 @@
  * - `{ type: 'voicemails.changed', campaignId }`
  * - `{ type: 'voicemail.saved', recipientId, attemptId, contactName, outcome, reason }`: for a caller who detached
  * - `{ type: 'texts.changed', campaignId, principalIds?, threadId? }`: a thread, or else the templates
+ * - `{ type: 'sync.changed', campaignId, principalIds: [] }`: an integration or a sync job
  * - `{ type: 'campaign.changed', campaignId }`
  * - `{ type: 'reminder.due', recipientId, notification }`: goes to that user's sockets, in any campaign, and
  *   carries the notification's text
@@ -74,6 +75,10 @@ export function publishAttemptChange({ liveEvents }, attempt) {
     principalIds: [attempt.principalId, attempt.callerId],
     attemptId: attempt.id,
   });
+}
+
+export function publishSyncChange({ liveEvents }, campaignId) {
+  liveEvents.publish({ type: 'sync.changed', campaignId, principalIds: [] });
 }
 
 export function publishCampaignChange({ liveEvents }, campaignId) {

@@ -3,6 +3,7 @@ import { noteUploads } from '../../db/schema/notes.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { findAttempt } from '../attempts/queries.js';
 import { publishContactChange, publishNotesChange } from '../live/events.js';
+import { scheduleNotesJobs } from '../sync/createJobs.js';
 import { storeSnapshot } from './history.js';
 
 const SAVED_NOTES_DEBOUNCE_MS = 3000;
@@ -39,6 +40,7 @@ export async function replaceNotes(transaction, { adapters, user }, attemptId, t
   if (hasResult) {
     const options = { delayMs: SAVED_NOTES_DEBOUNCE_MS, jobKey: `publishSavedNotes:${attemptId}` };
     await enqueueJob(transaction, 'publishSavedNotes', { attemptId }, options);
+    await scheduleNotesJobs(transaction, attemptId);
   }
   const changedAttempt = await queryRow(transaction, UPDATE_NOTES + RETURNING_CHANGE, [
     attemptId,

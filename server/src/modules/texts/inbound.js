@@ -8,6 +8,7 @@ import { isDestinationAllowed } from '../../utils/destinations.js';
 import { addStop, liftStop } from '../contacts/optOuts.js';
 import { publishListChange } from '../live/events.js';
 import { pushToUser } from '../notifications/pushTokens.js';
+import { createDoNotCallJobs } from '../sync/createJobs.js';
 import { OPT_OUT_FOOTER } from './composition.js';
 import { enqueueDelivery } from './delivery.js';
 import { detectKeyword } from './keywords.js';
@@ -100,7 +101,11 @@ async function storeInboundText(transaction, context, { providerId, from, to, bo
   await enqueueJob(transaction, 'pushTextReply', { threadId: thread.id });
 
   const keyword = detectKeyword(body);
-  if (keyword === 'stop') await addStop(transaction, number, contactId ? [contactId, ...contactIds] : []);
+  if (keyword === 'stop') {
+    const stoppedContactIds = contactId ? [contactId, ...contactIds] : [];
+    await addStop(transaction, number, stoppedContactIds);
+    await createDoNotCallJobs(transaction, context, stoppedContactIds);
+  }
   if (keyword === 'start') await liftStop(transaction, number);
   if (keyword === 'help') await queueHelpReply(transaction, context, campaign, { ...text, from });
   return { campaignId: campaign.id, threadId: thread.id, keyword };

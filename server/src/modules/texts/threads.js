@@ -6,6 +6,7 @@ import { lockCall } from '../calls/queries.js';
 import { addNumberOptOut, addOptOuts, liftOptOuts } from '../contacts/optOuts.js';
 import { lockContact } from '../contacts/queries.js';
 import { publishListChange } from '../live/events.js';
+import { createDoNotCallJobs } from '../sync/createJobs.js';
 import { getThread } from './queries.js';
 
 const MOBILE_LABEL_PATTERN = /mobile|cell/i;
@@ -117,7 +118,9 @@ export async function setThreadOptOut(context, threadId, isOptedOut) {
       });
     }
     await addNumberOptOut(transaction, { campaignId, e164, source: 'staff' });
-    if (contact) await addOptOuts(transaction, [contactId], 'staff');
+    if (!contact) return;
+    await addOptOuts(transaction, [contactId], 'staff');
+    await createDoNotCallJobs(transaction, context, [contactId]);
   });
   publishListChange(context, context.campaign.id);
   return getThread(context.database, context, threadId);
