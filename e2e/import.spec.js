@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createSessionWithCalls, createTeam } from './support/api';
 import { getButton, getText, openApp, openSidebarItem } from './support/app';
+import { openCallList } from './support/callList';
 import { chooseFile, createCsvFile } from './support/onboarding';
 
 async function uploadFile(page, member, file) {
@@ -80,6 +81,20 @@ test('hands the imported calls to a new session', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Schedule session' })).toBeVisible();
   await expect(getText(page, '8 calls attached')).toBeVisible();
+});
+
+test('imports without the preselected session if it was cancelled', async ({ page }) => {
+  const { staff } = await createTeam();
+  const { session } = await createSessionWithCalls(staff, []);
+  await openCallList(page, staff, session.title);
+  await getButton(page, 'Import a CSV').click();
+  await staff.request('POST', `/sessions/${session.id}/cancel`);
+
+  await chooseFile(page, 'e2e/fixtures/ten-donors.csv');
+  await pressWhenReady(page, 'Continue');
+  await pressWhenReady(page, 'Import 8 rows');
+
+  await expect(getText(page, '8 calls are ready.')).toBeVisible();
 });
 
 test('keeps a spouse with the same phone as a separate person', async ({ page }) => {

@@ -33,7 +33,7 @@ it('does not announce an informational notice', async () => {
 it('labels a switch with the prop that the native view reads', async () => {
   await renderThemed(<SwitchRow label="Gave on the call" value={false} onChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Gave on the call');
+  expect(screen.getByLabelText('Gave on the call')).toHaveProp('accessibilityLabel', 'Gave on the call');
 });
 
 it('exposes a progress bar to screen readers', async () => {

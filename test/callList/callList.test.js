@@ -171,6 +171,22 @@ describe('page states', () => {
     expect(getButton('See the summary')).toBeOnTheScreen();
   });
 
+  it('explains a session that was given to another principal', async () => {
+    await openCallList([], { arrangeApi: (api) => api.fail('getSession', 404, 'not_found') });
+
+    expect(await screen.findByText('This session is gone')).toBeOnTheScreen();
+  });
+
+  it('does not offer to add calls to a cancelled session', async () => {
+    const cancelSession = (api) =>
+      api.respondWith('getSession', () => ({ ...api.records.sessions[0], status: 'cancelled' }));
+
+    await openCallList([], { arrangeApi: cancelSession });
+
+    expect(await screen.findByText('This session was cancelled')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Add/ })).toBeNull();
+  });
+
   it('does not offer an import to a principal', async () => {
     await openCallList([]);
 

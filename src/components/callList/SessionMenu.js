@@ -11,7 +11,9 @@ export function SessionMenu({ sessionId, title, hasCalls, onSelectCalls }) {
   const navigation = useNavigation();
   const isPrincipal = useCampaign().role === 'principal';
   const [isOpen, setIsOpen] = useState(false);
-  const sessionActions = useSessionActions(useSession(sessionId).data);
+  const { data: session } = useSession(sessionId);
+  const sessionActions = useSessionActions(session);
+  const canAddCalls = session?.status !== 'cancelled';
   const linkTo = (routeName) => () => navigation.navigate(routeName, { sessionId });
 
   const actions = [
@@ -21,19 +23,20 @@ export function SessionMenu({ sessionId, title, hasCalls, onSelectCalls }) {
       icon: 'checkmark-circle-outline',
       onPress: onSelectCalls,
     },
-    {
+    canAddCalls && {
       label: isPrincipal ? 'Add from callbacks and extras' : 'Add from unassigned calls',
       icon: 'file-tray-outline',
       onPress: linkTo('AttachCalls'),
     },
-    !isPrincipal && { label: 'Import a CSV', icon: 'cloud-upload-outline', onPress: linkTo('Import') },
+    canAddCalls &&
+      !isPrincipal && { label: 'Import a CSV', icon: 'cloud-upload-outline', onPress: linkTo('Import') },
     { label: 'Session summary', icon: 'stats-chart-outline', onPress: linkTo('SessionSummary') },
     ...sessionActions,
   ];
 
   return (
     <>
-      <IconButton icon="add" label="Add a call" size={26} onPress={linkTo('AddCall')} />
+      {canAddCalls && <IconButton icon="add" label="Add a call" size={26} onPress={linkTo('AddCall')} />}
       <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setIsOpen(true)} />
       {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
     </>

@@ -1,3 +1,4 @@
+import { EmptyCallList } from '../../components/callList/EmptyCallList';
 import { FilteredCallList } from '../../components/callList/FilteredCallList';
 import { getSelectionHeader } from '../../components/callList/getSelectionHeader';
 import { SelectionFooter } from '../../components/callList/SelectionFooter';
@@ -19,16 +20,28 @@ const NO_CALLS = [];
 /** The calls of a session. Route parameters: `{ sessionId }`. */
 export function CallListPage({ navigation, route }) {
   const { sessionId } = route.params;
-  const { role, timeZone } = useCampaign();
-  const isPrincipal = role === 'principal';
-  const { data: session } = useSession(sessionId);
+  const { timeZone } = useCampaign();
+  const { data: session, error: sessionError } = useSession(sessionId);
   const callsQuery = useSessionCalls(sessionId);
   const { orderedCalls: calls, moveCallTo } = useCallOrder(callsQuery.data ?? NO_CALLS);
   const filter = useCallFilter(calls);
   const selection = useCallSelection(calls);
   const hasCalls = calls.length > 0;
   const title = session?.title ?? 'Calls';
-  const linkTo = (routeName) => () => navigation.navigate(routeName, { sessionId });
+
+  if (sessionError?.code === 'not_found') {
+    return (
+      <Page title={title}>
+        <EmptyState
+          icon="calendar-clear"
+          tone="neutral"
+          title="This session is gone"
+          message="It was given to someone else. Any results are still on record."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </Page>
+    );
+  }
 
   const frameProps = selection.isSelecting
     ? {
@@ -63,17 +76,7 @@ export function CallListPage({ navigation, route }) {
               onRefresh={callsQuery.refetch}
             />
           ) : (
-            <EmptyState
-              icon="list"
-              title="No calls yet"
-              message="Add the people to call in this session."
-              action={{ label: 'Add the first call', icon: 'add', onPress: linkTo('AddCall') }}
-              secondaryAction={
-                isPrincipal
-                  ? { label: 'Add from callbacks and extras', onPress: linkTo('AttachCalls') }
-                  : { label: 'Import a CSV', icon: 'cloud-upload', onPress: linkTo('Import') }
-              }
-            />
+            <EmptyCallList sessionId={sessionId} isCancelled={session?.status === 'cancelled'} />
           )
         }
       </QueryView>
