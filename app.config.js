@@ -5,6 +5,8 @@ const privacyManifests = require('./privacyManifest');
 /** Must exceed the cache budget in src/stores/queryPersistence.js. Android's default is 6 MB. */
 const ASYNC_STORAGE_SIZE_MB = 96;
 
+const MICROPHONE_PERMISSION = 'Pledgeline uses the microphone for your calls and to record voicemails.';
+
 // Absolute, because dev/app.config.js reuses this configuration from another directory.
 const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
 
@@ -73,6 +75,8 @@ module.exports = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    // Calls configure background audio themselves, and a voicemail is played only in the foreground.
+    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
     'expo-font',
     'expo-localization',
     [
@@ -92,7 +96,7 @@ module.exports = {
     [
       '@config-plugins/react-native-webrtc',
       {
-        microphonePermission: 'Pledgeline uses the microphone for your calls.',
+        microphonePermission: MICROPHONE_PERMISSION,
         // App Store review requires this text because WebRTC links the camera API. It is never shown.
         cameraPermission: 'Pledgeline does not use the camera.',
       },

@@ -182,6 +182,9 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
     sessions: [],
     calls: [],
     attempts: [],
+    threads: [],
+    texts: [],
+    textTemplates: [],
     home: {
       date: new Date().toISOString().slice(0, 10),
       hasCalls: Boolean(fields.calls?.length),

@@ -2,11 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { createFakeCallAudio } from '../callAudio.fake';
 import { createFakePushService } from '../push.fake';
+import { browserAudioPlayer, createBrowserAudioRecorder } from './browserAudio';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 
 const CREDENTIALS_KEY = 'dev:credentials';
 const NOTIFICATIONS_KEY = 'dev:notifications';
 const MICROPHONE_KEY = 'dev:microphone';
+
+const isMicrophoneGranted = () => localStorage.getItem(MICROPHONE_KEY) !== 'denied';
 
 const tokenStorage = {
   read: async () => localStorage.getItem(CREDENTIALS_KEY),
@@ -47,9 +50,7 @@ export function createBrowserAdapters() {
     permission: localStorage.getItem(NOTIFICATIONS_KEY) ?? 'granted',
   });
 
-  const callAudio = createFakeCallAudio({
-    isMicrophoneGranted: () => localStorage.getItem(MICROPHONE_KEY) !== 'denied',
-  });
+  const callAudio = createFakeCallAudio({ isMicrophoneGranted });
   window.devCallAudioState = callAudio.state;
 
   async function grantPermissions() {
@@ -65,7 +66,10 @@ export function createBrowserAdapters() {
     connectivity,
     filePicker,
     DateTimePicker: BrowserDateTimePicker,
+    audioPlayer: browserAudioPlayer,
+    audioRecorder: createBrowserAudioRecorder({ isMicrophoneGranted }),
     callAudio,
+    mailComposer: { openDraft: async () => {} },
     phoneDialer: { openDialer: async () => {} },
     pushService,
     systemSettings: { openSettings: grantPermissions },

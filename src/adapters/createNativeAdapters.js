@@ -1,8 +1,11 @@
+import { audioPlayer } from './audioPlayer';
+import { audioRecorder } from './audioRecorder';
 import { connectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { links } from './links';
+import { mailComposer } from './mailComposer';
 import { phoneDialer } from './phoneDialer';
 import { systemSettings } from './systemSettings';
 import { tokenStorage } from './tokenStorage';
@@ -19,12 +22,15 @@ export function createNativeAdapters({ apiUrl }) {
     throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address when the app is built");
   return {
     transport: { apiUrl, httpAdapter: 'xhr', openSocket: (url) => new WebSocket(url) },
+    audioPlayer,
+    audioRecorder,
     callAudio: null,
     connectivity,
     DateTimePicker,
     filePicker,
     haptics,
     links,
+    mailComposer,
     phoneDialer,
     systemSettings,
     tokenStorage,

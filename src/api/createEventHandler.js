@@ -1,3 +1,5 @@
+import { showToast } from '../stores/feedbackStore';
+import { describeSavedDrop } from '../utils/voicemails';
 import limits from './generated/limits.json';
 import { refreshCampaign, refreshQueries, refreshSummaries, replaceCalls } from './queryCache';
 import { queryKeys } from './queryKeys';
@@ -50,8 +52,14 @@ export function createEventHandler({ queryClient, writeQueue, campaignId, showRe
           : refreshCampaign(queryClient, campaignId);
       case 'reminder.due':
         return showReminder(event.notification);
+      case 'texts.changed':
+        return refreshQueries(queryClient, { queryKey: queryKeys.texts(campaignId) });
       case 'sessions.changed':
         return refreshSummaries(queryClient, campaignId);
+      case 'voicemails.changed':
+        return refreshQueries(queryClient, { queryKey: queryKeys.voicemails(campaignId) });
+      case 'voicemail.saved':
+        return showToast(describeSavedDrop(event));
       case 'line.changed':
         return refreshQueries(queryClient, { queryKey: queryKeys.line() });
       case 'attempt.started':

@@ -31,6 +31,9 @@ import { TeamMemberPage } from '../pages/Team/TeamMemberPage';
 import { TransferOwnershipPage } from '../pages/Team/TransferOwnershipPage';
 import { EditVoicemailPage } from '../pages/Voicemails/EditVoicemailPage';
 import { RecordVoicemailPage } from '../pages/Voicemails/RecordVoicemailPage';
+import { TextTemplatePage } from '../pages/Texts/TextTemplatePage';
+import { TextTemplatesPage } from '../pages/Texts/TextTemplatesPage';
+import { ThreadPage } from '../pages/Texts/ThreadPage';
 import { clearFeedback } from '../stores/feedbackStore';
 import { accountScreens } from './accountScreens';
 import { SidebarNavigator } from './SidebarNavigator';
@@ -60,6 +63,9 @@ export function CampaignNavigator() {
         <StackScreen name="ListenerResult" component={ListenerResultPage} />
         <StackScreen name="CallSettings" component={CallSettingsPage} />
         <StackScreen name="VerifyPhone" component={VerifyPhonePage} />
+        <StackScreen name="Thread" component={ThreadPage} />
+        <StackScreen name="TextTemplates" component={TextTemplatesPage} />
+        <StackScreen name="TextTemplate" component={TextTemplatePage} />
         <StackScreen name="Import" component={ImportPage} />
         <StackScreen name="PairedBrowsers" component={PairedBrowsersPage} />
         <StackScreen name="PairBrowser" component={PairBrowserPage} />

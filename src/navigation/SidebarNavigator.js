@@ -10,6 +10,7 @@ import { HomePage } from '../pages/Home/HomePage';
 import { SchedulePage } from '../pages/Sessions/SchedulePage';
 import { SettingsPage } from '../pages/Settings/SettingsPage';
 import { TeamPage } from '../pages/Team/TeamPage';
+import { TextsPage } from '../pages/Texts/TextsPage';
 import { VoicemailsPage } from '../pages/Voicemails/VoicemailsPage';
 
 const MAX_SIDEBAR_WIDTH = 300;
@@ -31,6 +32,7 @@ export function SidebarNavigator() {
     <Drawer.Navigator screenOptions={screenOptions} drawerContent={(props) => <Sidebar {...props} />}>
       <Drawer.Screen name="Home" component={HomePage} />
       <Drawer.Screen name="Schedule" component={SchedulePage} />
+      <Drawer.Screen name="Texts" component={TextsPage} />
       <Drawer.Screen name="UnassignedCalls" component={UnassignedCallsPage} />
       <Drawer.Screen name="Voicemails" component={VoicemailsPage} />
       {role !== 'principal' && <Drawer.Screen name="ExtensionInbox" component={ExtensionInboxPage} />}

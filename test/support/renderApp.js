@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createFakeApi } from '../../dev/api.fake';
+import { createFakeAudioPlayer } from '../../dev/audioPlayer.fake';
+import { createFakeAudioRecorder } from '../../dev/audioRecorder.fake';
 import { createFakeCallAudio } from '../../dev/callAudio.fake';
 import { FakeDateTimePicker } from '../../dev/dateTimePicker.fake';
 import { createFakeLinks } from '../../dev/links.fake';
@@ -38,11 +40,14 @@ function createFakeDevice(storedCredentials) {
     },
     adapters: {
       DateTimePicker: FakeDateTimePicker,
+      audioPlayer: createFakeAudioPlayer(),
+      audioRecorder: createFakeAudioRecorder(),
       callAudio: createFakeCallAudio(),
       filePicker: { pickFile: jest.fn() },
       haptics: { playSuccess: jest.fn(), playImpact: jest.fn() },
       links: createFakeLinks(),
       pushService: createFakePushService(),
+      mailComposer: { openDraft: jest.fn(async () => {}) },
       phoneDialer: { openDialer: jest.fn(async () => {}) },
       systemSettings: { openSettings: jest.fn() },
       connectivity: {

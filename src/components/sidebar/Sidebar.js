@@ -6,6 +6,7 @@ import { useCampaign } from '../../contexts/CampaignContext';
 import { useHome } from '../../hooks/useCampaigns';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSignOut } from '../../hooks/useSignOut';
+import { useTextingStatus } from '../../hooks/useTexts';
 import { useUnsentWrites } from '../../hooks/useWrites';
 import { useSidebarStyles } from '../../styles/sidebarStyles';
 import { SPACING } from '../../styles/theme';
@@ -48,6 +49,7 @@ export function Sidebar({ navigation, state }) {
   const unsentCount = useUnsentWrites().length;
   const unassignedCount = useHome().data?.staff?.unassignedCallCount;
   const inboxCount = useHome().data?.staff?.inboxCallCount;
+  const { unreadCount } = useTextingStatus();
   const isPrincipal = campaign.role === 'principal';
 
   function openPage(routeName, params) {
@@ -72,6 +74,7 @@ export function Sidebar({ navigation, state }) {
       <CampaignButton campaign={campaign} onPress={() => openPage('CampaignPicker')} />
       <SidebarItem icon="grid" label="Home" {...linkTo('Home')} />
       <SidebarItem icon="calendar" label="Schedule" {...linkTo('Schedule')} />
+      <SidebarItem icon="chatbubbles" label="Texts" count={unreadCount} {...linkTo('Texts')} />
       <SidebarItem
         icon="file-tray"
         label={isPrincipal ? 'Callbacks and extras' : 'Unassigned calls'}
