@@ -20,6 +20,9 @@ describe('uploading', () => {
     ['chromium.webm', 'audio/webm'],
     ['chromium-streamed.webm', 'audio/webm'],
     ['chromium.mp4', 'audio/mp4'],
+    // Encoded with ffmpeg in the codec and container brands of iOS and Android.
+    ['aac.m4a', 'audio/mp4'],
+    ['aac-mp42.m4a', 'audio/mp4'],
   ])('measures the 3 seconds of %s', async (fileName, contentType) => {
     const { staff } = await createTeam(server);
     const voicemail = await createVoicemail(staff, { audio: readRecording(fileName) });
