@@ -5,6 +5,7 @@ import {
   hangUpChannel,
   isLineAccepted,
   setChannelMuted,
+  updateBridge,
 } from './channels.js';
 import { listParticipantChannelIds, listParticipants, removeParticipant } from './participants.js';
 import {
@@ -89,8 +90,8 @@ export async function detachCaller(ari, attemptId) {
   const bridgeId = getDetachmentBridgeId(attemptId);
   await ari.request('POST', `/bridges/${bridgeId}`, { query: { type: 'mixing', name: bridgeId } });
   if (call.lineUserId) {
-    await ari.tryRequest('POST', `/bridges/${getBridgeId(attemptId)}/removeChannel`, {
-      query: { channel: getLineChannelId(call.lineUserId) },
+    await updateBridge(ari, getBridgeId(attemptId), 'removeChannel', {
+      channel: getLineChannelId(call.lineUserId),
     });
   }
   await removeCallParticipants(ari, attemptId);

@@ -3,6 +3,8 @@ import { getBridgeId } from './resourceNames.js';
 const TRUNK_ENDPOINT_NAME = 'trunk';
 const RING_TIMEOUT_SEC = 60;
 const CHANNEL_EXISTS_STATUS = 409;
+/** The bridge operations give this status, not 404, for a channel that has ended. */
+const CHANNEL_MISSING_STATUS = 400;
 
 export function findChannel(ari, channelId) {
   return ari.tryRequest('GET', `/channels/${channelId}`);
@@ -30,15 +32,25 @@ export async function dialTrunk(ari, { channelId, e164, callerIdE164, context, v
   }
 }
 
+/** `operation` is `addChannel` or `removeChannel`. Returns false if the bridge or the channel has ended. */
+export async function updateBridge(ari, bridgeId, operation, query) {
+  try {
+    return (await ari.tryRequest('POST', `/bridges/${bridgeId}/${operation}`, { query })) !== null;
+  } catch (error) {
+    if (error.status === CHANNEL_MISSING_STATUS) return false;
+    throw error;
+  }
+}
+
 /** Returns false if the call or the channel has ended. A listener's audio and key presses are discarded. */
-export async function addChannelToCall(ari, attemptId, channelId, { isListener = false } = {}) {
+export function addChannelToCall(ari, attemptId, channelId, { isListener = false } = {}) {
   const query = {
     channel: channelId,
     mute: isListener,
     absorbDTMF: isListener,
     inhibitConnectedLineUpdates: true,
   };
-  return (await ari.tryRequest('POST', `/bridges/${getBridgeId(attemptId)}/addChannel`, { query })) !== null;
+  return updateBridge(ari, getBridgeId(attemptId), 'addChannel', query);
 }
 
 export function setChannelMuted(ari, channelId, isMuted) {

@@ -1,5 +1,5 @@
 import { hangUpChannel, isLineAccepted } from './channels.js';
-import { endCallWithReason, removeDepartedListener } from './handleAriEvent.js';
+import { endCallAndAnalysis, removeDepartedListener } from './handleAriEvent.js';
 import { listParticipants, removeParticipant } from './participants.js';
 import {
   getContactChannelId,
@@ -50,7 +50,7 @@ function listRepairs(context, state) {
   const repairs = [];
   for (const [attemptId, call] of state.calls) {
     const reason = getEndReason(state, call);
-    const run = () => endCallWithReason(context, attemptId, reason);
+    const run = () => endCallAndAnalysis(context, attemptId, reason);
     if (reason) repairs.push({ key: attemptId, attemptId, run });
   }
   for (const [key, participant] of state.participants) {
@@ -83,7 +83,7 @@ async function recoverAnsweredCall(context, { attemptId, isDetached }) {
     // A playback may have been running, or requested during the gap.
     context.emitEvent({ attemptId, type: 'playbackEnded', reason: 'failed' });
   }
-  if (isDetached) await endCallWithReason(context, attemptId, 'error');
+  if (isDetached) await endCallAndAnalysis(context, attemptId, 'error');
 }
 
 /** Compares Asterisk's state with what a live call needs, and so covers every event that is late or lost. */

@@ -19,8 +19,14 @@ const RINGING_DIAL_STATUSES = ['RINGING', 'PROGRESS'];
 /** A switchboard ignores digits that arrive before its greeting starts. */
 const EXTENSION_DELAY_MS = 2000;
 
-export async function endCallWithReason({ ari, emitEvent }, attemptId, reason) {
+async function endCallWithReason({ ari, emitEvent }, attemptId, reason) {
   if (await endCall(ari, attemptId)) emitEvent({ attemptId, type: 'ended', reason });
+}
+
+/** For a call whose contact has gone, after which no event would remove the analysis. */
+export async function endCallAndAnalysis(context, attemptId, reason) {
+  await endCallWithReason(context, attemptId, reason);
+  await context.voicemail.removeAnalysis(attemptId);
 }
 
 /** Revokes the credentials too, so that a listener cannot rejoin without the server's knowledge. */
@@ -53,9 +59,8 @@ async function handleContactAnswer({ ari, emitEvent, voicemail }, { attemptId },
   if (call.extension) await sendDigits(ari, attemptId, call.extension, { delayMs: EXTENSION_DELAY_MS });
 }
 
-async function handleContactEnd(context, { attemptId }, event) {
-  await endCallWithReason(context, attemptId, getContactEndReason(event));
-  await context.voicemail.removeAnalysis(attemptId);
+function handleContactEnd(context, { attemptId }, event) {
+  return endCallAndAnalysis(context, attemptId, getContactEndReason(event));
 }
 
 /** A credential carries one channel: the newest replaces the others. */

@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { get } from 'node:https';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -59,7 +59,10 @@ async function writeDigitSounds() {
   const outputDirectory = path.join(CHROOT_DIRECTORY, 'usr/share/asterisk/sounds', TEST_LANGUAGE, 'digits');
   await mkdir(outputDirectory, { recursive: true });
   for (const [digit, sound] of generateDigitSounds()) {
-    await writeFile(path.join(outputDirectory, `${digit}.ulaw`), sound);
+    // Concurrent runs share the chroot, so each file is replaced atomically.
+    const temporaryPath = path.join(outputDirectory, randomUUID());
+    await writeFile(temporaryPath, sound);
+    await rename(temporaryPath, path.join(outputDirectory, `${digit}.ulaw`));
   }
 }
 

@@ -10,6 +10,9 @@ export function createServerEnvironment({ databaseUrl, asterisk, environment, po
   return {
     ...asterisk?.environment,
     ...environment,
+    // The server looks for ffmpeg in it.
+    PATH: process.env.PATH,
+    VOICEMAIL_BASE_URL: `http://127.0.0.1:${port}`,
     DATABASE_URL: databaseUrl,
     // Required, but these tests send no email.
     SMTP_URL: 'smtp://127.0.0.1:2525',

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { APPLICATION_NAME } from '../ariClient.js';
-import { hangUpChannel } from '../channels.js';
+import { hangUpChannel, updateBridge } from '../channels.js';
 import { getContactChannelId, getTapIds } from '../resourceNames.js';
 import { countFrames, createFrameSplitter, FRAME_BYTE_COUNT } from './audioFrames.js';
 
@@ -96,9 +96,7 @@ export async function openTap(ari, { attemptId, side, onFrame, onLoss }) {
 
 /** Bridges a tap's channel, which is possible only after it has entered Stasis. */
 export async function connectTapChannel({ ari }, tap, { channel }) {
-  const isAdded = await ari.tryRequest('POST', `/bridges/${getTapIds(tap).bridgeId}/addChannel`, {
-    query: { channel: channel.id },
-  });
+  const isAdded = await updateBridge(ari, getTapIds(tap).bridgeId, 'addChannel', { channel: channel.id });
   if (!isAdded) await hangUpChannel(ari, channel.id);
 }
 

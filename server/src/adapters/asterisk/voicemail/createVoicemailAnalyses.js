@@ -45,7 +45,7 @@ export function createVoicemailAnalyses({ ari, emitEvent, enqueue, logger }) {
     enqueue(attemptId, () => removeTap(ari, { attemptId, side: 'caller' }));
   }
 
-  /** A hang-up closes the tap too, and is reported only as `ended`. */
+  /** A hang-up can cause the loss, and is reported only as `ended`. */
   async function handleTapLoss(attemptId) {
     if (await findChannel(ari, getContactChannelId(attemptId)))
       analyses.get(attemptId)?.state.markAudioLost();
@@ -87,9 +87,8 @@ export function createVoicemailAnalyses({ ari, emitEvent, enqueue, logger }) {
       );
       await openTaps(attemptId, analysis);
     } catch (error) {
-      if (isUnavailableError(error)) return;
-      logger.error({ error, attemptId }, 'starting the voicemail analysis failed');
-      state.markAudioLost();
+      if (!isUnavailableError(error)) logger.error({ error, attemptId }, 'starting an analysis failed');
+      await handleTapLoss(attemptId);
     }
   }
 
