@@ -228,6 +228,7 @@ button:disabled,
   justify-self: start;
   height: 24px;
   margin: -4px 0;
+  padding: 0;
   background: none;
   font-size: 13px;
 }

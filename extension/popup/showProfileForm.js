@@ -5,6 +5,7 @@ import { addPhoneField, readFields, showFieldErrors, writeFields } from './profi
 import { deleteDraft, loadDraft, saveDraft } from './storage.js';
 
 const IDENTIFYING_FIELDS = ['firstName', 'lastName', 'phones', 'externalId'];
+const CHECK_DELAY_MS = 400;
 
 function getNoticeName({ isDoNotCall, listedIn, errorCode, hasPhone, hasCrmDetails }) {
   if (isDoNotCall) return 'do_not_call';
@@ -37,6 +38,7 @@ export async function showProfileForm({ pairing, url, profile, onRevoked }) {
   const readValues = () => ({ ...readFields(form), system: profile.system });
   let status = {};
   let latestRequestId = 0;
+  let checkTimer;
 
   function setStatus(newStatus) {
     status = { ...newStatus, isDoNotCall: newStatus.isDoNotCall || profile.isDoNotCall };
@@ -54,8 +56,17 @@ export async function showProfileForm({ pairing, url, profile, onRevoked }) {
     setStatus(newStatus);
   }
 
+  // A check on blur could resize the popup during the click that caused the blur, which would then miss.
+  function handleInput({ target }) {
+    saveDraft(draftKey, readFields(form));
+    if (!IDENTIFYING_FIELDS.includes(target.name)) return;
+    clearTimeout(checkTimer);
+    checkTimer = setTimeout(refreshStatus, CHECK_DELAY_MS);
+  }
+
   async function submitCall() {
-    // A status check that is still running would replace this request's result.
+    // A status check that is due or running would replace this request's result.
+    clearTimeout(checkTimer);
     latestRequestId += 1;
     const call = { ...toInboxCall(readValues()), isRepeatAllowed: Boolean(status.listedIn) };
     if (Number.isNaN(call.askCents)) return showFieldErrors(form, { askCents: 'invalid' });
@@ -73,11 +84,7 @@ export async function showProfileForm({ pairing, url, profile, onRevoked }) {
   writeFields(form, draft ?? profile);
   setStatus({});
   form.elements.addPhone.addEventListener('click', () => addPhoneField(form).focus());
-  form.addEventListener('input', () => saveDraft(draftKey, readFields(form)));
-  form.addEventListener(
-    'change',
-    ({ target }) => IDENTIFYING_FIELDS.includes(target.name) && refreshStatus(),
-  );
+  form.addEventListener('input', handleInput);
   addSubmitHandler(form, submitCall);
   form.elements.askCents.focus();
   await refreshStatus();
