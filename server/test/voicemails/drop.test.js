@@ -157,6 +157,11 @@ describe('detaching', () => {
     expect(getErrorCode(await principal.post(`/calls/${call.id}/dial`, {}))).toBe('contact_busy');
   });
 
+  it('admits no listener', async () => {
+    const { staff, attempt } = await createDetachedCall();
+    expect(getErrorCode(await staff.post(`/conferences/${attempt.id}/listen`))).toBe('call_ended');
+  });
+
   it('leaves no live or unfinished call on Home', async () => {
     const { principal, staff } = await createDetachedCall();
     expect((await getHome(principal)).unfinishedAttempt).toBeNull();

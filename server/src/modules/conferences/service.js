@@ -19,6 +19,9 @@ async function publishListenerChange(context, attemptId) {
 
 function checkJoinRules(attempt, userId) {
   if (attempt.endedAt) throw new ApiError(409, 'call_ended', `attempt ${attempt.id} has ended`);
+  if (attempt.voicemailDrop?.isDetached) {
+    throw new ApiError(409, 'call_ended', `the caller has left attempt ${attempt.id}`);
+  }
   if (attempt.callerId === userId) {
     throw new ApiError(409, 'own_call', `the user is the caller of attempt ${attempt.id}`);
   }
