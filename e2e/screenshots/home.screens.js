@@ -1,27 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { createDemoTeam, createSessionWithCalls, createTeam, requestApi } from '../support/api';
+import { createDemoTeam, createSessionWithCalls, createTeam } from '../support/api';
 import { captureScreen, getButton, getText, openApp } from '../support/app';
+import { createPhoneNumber } from '../support/dialer';
+import { connectCallByApi } from '../support/live';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Montgomery';
 
-/** Adds a call that connected 2 min 14 sec ago to the server's Home. */
-async function addLiveCall(page) {
-  const { time } = await requestApi('GET', '/dev/clock');
-  const liveCall = {
-    attemptId: randomUUID(),
-    callId: randomUUID(),
-    sessionId: null,
-    contactName: 'Miriam Okafor',
-    callerName: 'Elena Alvarez',
+/** Connects a call of the team's principal. */
+async function startLiveCall({ campaignId, principal }) {
+  const phones = [{ label: 'Mobile', e164: createPhoneNumber() }];
+  const contact = { firstName: 'Miriam', lastName: 'Okafor', phones };
+  const call = await principal.request('POST', `/campaigns/${campaignId}/calls`, {
+    contact,
     askCents: 350_000,
-    connectedAt: new Date(Date.parse(time) - 134_000).toISOString(),
-  };
-  await page.route('**/home', async (route) => {
-    const response = await route.fetch();
-    const home = await response.json();
-    await route.fulfill({ response, json: { ...home, staff: { ...home.staff, liveCalls: [liveCall] } } });
   });
+  await connectCallByApi(principal, call);
 }
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
@@ -37,16 +30,18 @@ test('Home of the principal', async ({ page, context }) => {
 });
 
 test('Home of staff with a live call', async ({ page }) => {
-  await addLiveCall(page);
-  await openApp(page, (await createDemoTeam()).staff);
+  const team = await createDemoTeam();
+  await startLiveCall(team);
+  await openApp(page, team.staff);
   await expect(getText(page, /Live now/)).toBeVisible();
   await captureScreen(page, 'home-staff');
 });
 
 test('Home of an owner who makes calls', async ({ page }) => {
-  const { owner } = await createTeam();
+  const team = await createTeam();
+  const { owner } = team;
   await createSessionWithCalls(owner, [LONG_NAME, 'Daniel Brandt']);
-  await addLiveCall(page);
+  await startLiveCall(team);
   await openApp(page, owner);
   await expect(getText(page, 'Up first')).toBeVisible();
   await captureScreen(page, 'home-owner');

@@ -3,9 +3,12 @@ import { expect } from '@playwright/test';
 import { createTeam, requestApi } from './api';
 import { getButton, openApp } from './app';
 
+/** The server refuses to dial this exchange. */
+const PREMIUM_EXCHANGE = 976;
+
 /** Returns a Chicago number that no other test uses, since call scenarios are set by number. */
 export function createPhoneNumber() {
-  return `+1312${randomInt(200, 1000)}${String(randomInt(10_000)).padStart(4, '0')}`;
+  return `+1312${randomInt(200, PREMIUM_EXCHANGE)}${String(randomInt(10_000)).padStart(4, '0')}`;
 }
 
 /** Creates a team whose principal has a session with one call for each `{ name, contact?, ...callFields }`. */

@@ -9,7 +9,9 @@ export const useHomeStyles = createThemedStyles(({ colors }) => ({
   heroTotals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, rowGap: SPACING.sm },
   heroTotal: { flexGrow: 1, minWidth: '40%' },
   liveCallLayout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  liveCall: { flexGrow: 1, flexBasis: 160, gap: 2 },
+  // The text takes the free width, so the button stretches only when it wraps onto a line of its own.
+  liveCall: { flexGrow: 1000, flexBasis: 160, gap: 2 },
+  listenButton: { flexGrow: 1 },
   liveDot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.onPrimary },
   timer: { fontVariant: ['tabular-nums'] },
 }));

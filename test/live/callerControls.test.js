@@ -30,6 +30,14 @@ describe('a minimized call', () => {
     expect(adapters.callAudio.state.audio).not.toBeNull();
   });
 
+  it('replaces Start call time on Home', async () => {
+    const { pressButton } = await openMinimizedCall();
+
+    await pressButton('Back to your call');
+
+    expect(getButton('End call')).toBeOnTheScreen();
+  });
+
   it('leads to its Result once it has ended', async () => {
     const { updateAttempt, pressButton } = await openMinimizedCall();
     await updateAttempt(getEndedFields('contact_hangup'));

@@ -31,6 +31,7 @@ function LiveStatus({ connectedAt, prefix = '', color }) {
 
 /** A call on the phone's own dialer has no audio, so it is joined for its notes. */
 function ListenButton({ liveCall, variant }) {
+  const styles = useHomeStyles();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const listening = useListening();
@@ -49,6 +50,7 @@ function ListenButton({ liveCall, variant }) {
       isCompact
       isDisabled={!isOnline}
       onPress={() => startListening(liveCall)}
+      style={styles.listenButton}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallState } from '../../contexts/CallControllerContext';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useNow } from '../../hooks/useNow';
 import { formatCountdown, formatDayAndTime, formatZonedTime, getDayOffset } from '../../utils/dates';
@@ -28,6 +29,7 @@ export function NextSessionCard({ session }) {
   const navigation = useNavigation();
   const { timeZone } = useCampaign();
   const now = useNow();
+  const hasActiveCall = useCallState(({ activeCall }) => activeCall?.sessionId === session.id);
   const openPage = (name) => navigation.navigate(name, { sessionId: session.id });
   const heading = {
     overline: describeStart(session, timeZone, now),
@@ -35,6 +37,15 @@ export function NextSessionCard({ session }) {
     onOpen: () => openPage('CallList'),
   };
 
+  if (hasActiveCall) {
+    return (
+      <HeroCard
+        {...heading}
+        detail="You're in the middle of a call."
+        action={{ label: 'Back to your call', icon: 'call', onPress: () => openPage('Dialer') }}
+      />
+    );
+  }
   if (session.pendingCount > 0) {
     return (
       <HeroCard

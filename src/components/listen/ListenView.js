@@ -28,6 +28,7 @@ export function ListenView({ listening }) {
   const navigation = useNavigation();
   const { attempt, previousAttempt, status } = listening;
   const { data: call } = useCall(attempt);
+  const hasEnded = status === 'call_ended';
   const contact = call?.contact ?? UNKNOWN_CONTACT;
   const notes = useNotesTarget({ attemptId: attempt.id, contactName: getFullName(contact) });
   const openResult = ({ id: attemptId }) => navigation.navigate('ListenerResult', { attemptId });
@@ -45,18 +46,12 @@ export function ListenView({ listening }) {
     >
       <ContactHeading contact={contact} details={[`With ${getCallerFirstName(attempt)}`, contact.employer]}>
         <CallStatus
-          activeCall={{ ...attempt, phase: status === 'call_ended' ? 'ended' : attempt.state }}
+          activeCall={{ ...attempt, phase: hasEnded ? 'ended' : attempt.state }}
           deviceLabel="On a call"
         />
       </ContactHeading>
       <ListenNotice listening={listening} />
-      {call && <CallBriefing call={call} />}
-      <SharedNotesCard
-        {...notes.target}
-        title={notes.isHeld ? `Notes on ${getFirstName(notes.target.contactName)}` : undefined}
-        isExpanded
-        onEdit={notes.markTyping}
-      />
+      {call && !hasEnded && <CallBriefing call={call} />}
       {notes.isHeld && (
         <Notice
           tone="warning"
@@ -65,6 +60,12 @@ export function ListenView({ listening }) {
           action={{ label: `Switch to ${contact.firstName}'s notes`, onPress: notes.releaseTarget }}
         />
       )}
+      <SharedNotesCard
+        {...notes.target}
+        title={notes.isHeld ? `Notes on ${getFirstName(notes.target.contactName)}` : undefined}
+        isExpanded
+        onEdit={notes.markTyping}
+      />
       {previousAttempt && (
         <PreviousCallRow attempt={previousAttempt} onPress={() => openResult(previousAttempt)} />
       )}

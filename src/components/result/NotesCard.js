@@ -9,7 +9,7 @@ import { PlainInput } from '../common/PlainInput';
 export function NotesCard({ title = 'Notes', accessory, value, isExpanded, onChange }) {
   const styles = useResultStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const { selection, ...inputHandlers } = useStableSelection(value, onChange);
+  const selectionProps = useStableSelection({ value, isFocused, onChange });
   return (
     <Card
       title={title}
@@ -22,8 +22,7 @@ export function NotesCard({ title = 'Notes', accessory, value, isExpanded, onCha
         multiline
         maxLength={limits.maxNotesLength}
         value={value}
-        selection={isFocused ? selection : undefined}
-        {...inputHandlers}
+        {...selectionProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.notesInput, isExpanded && styles.largeNotesInput]}
