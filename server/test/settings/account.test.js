@@ -11,6 +11,7 @@ import {
 } from '../support/accounts.js';
 import {
   createCall,
+  createMember,
   createSession,
   createTeam,
   createUser,
@@ -157,6 +158,18 @@ describe('deleting the account', () => {
       pledgedTodayCents: 50_000,
       raisedTodayCents: 50_000,
     });
+  });
+
+  it("keeps the user's results hidden from another principal of the contact", async () => {
+    const { owner, account, call } = await createPrincipalAccount();
+    await saveResult(account, call, { outcome: 'declined', notes: 'Private' });
+    const otherPrincipal = await createMember(server, { id: owner.campaignId }, 'principal');
+    const session = await createSession(otherPrincipal);
+    await createCall(owner, { sessionId: session.id, contactId: call.contactId });
+
+    await deleteAccount(account);
+
+    expect(await listAttempts(otherPrincipal, call)).toEqual([]);
   });
 
   it('passes a call in progress to the owner as pending', async () => {

@@ -11,8 +11,12 @@ export const IS_DO_NOT_CALL = `exists(
 export const IS_CONTACT_VISIBLE = `($1::uuid is null or exists(
   select from calls where contact_id = contact.id and principal_id = $1))`;
 
-/** For an `attempts` row aliased `attempt`: a principal does not see another principal's attempts. */
-export const IS_ATTEMPT_VISIBLE = `($1::uuid is null or attempt.principal_id is null or attempt.principal_id = $1)`;
+/**
+ * For an `attempts` row aliased `attempt`: a principal sees their own attempts, and those that staff made for no
+ * principal. An attempt of a deleted principal has no principal either, but has a session or no caller.
+ */
+export const IS_ATTEMPT_VISIBLE = `($1::uuid is null or attempt.principal_id = $1
+  or (attempt.principal_id is null and attempt.session_id is null and attempt.caller_id is not null))`;
 
 /** Returns a subquery for the latest visible result among the attempts that match `condition`. */
 export const selectLastResult = (condition) => `(
