@@ -1,4 +1,5 @@
 import { buildAttempt, buildCall, buildListener, buildSession } from './records.fake';
+import { createTextHandlers } from './textHandlers.fake';
 
 const createPage = (items) => ({ items, nextCursor: null });
 const findById = (items, id) => items.find((item) => item.id === id);
@@ -32,6 +33,7 @@ export function createDefaultHandlers(records) {
   }
 
   return {
+    ...createTextHandlers(records),
     getHealth: () => ({ status: 'ok' }),
     getCapabilities: () => ({ hasTexting: true, voicemailUnavailableReason: null, ...records.capabilities }),
     listVoicemails: () => ({ items: records.voicemails, nextCursor: null }),
@@ -46,6 +48,8 @@ export function createDefaultHandlers(records) {
     listCampaigns: () => createPage(records.campaigns),
     listMembers: () => createPage(records.members),
     listReceivedInvitations: () => createPage(records.receivedInvitations),
+    listIntegrations: () => ({ isAvailable: true, items: records.integrations }),
+    listSyncJobs: ({ query }) => createPage(records.syncJobs[query.group]),
     getUser: () => records.user,
     getHome: () => records.home,
 

@@ -170,6 +170,8 @@ export function createRecords({ role = 'principal', home = {}, ...fields } = {})
     campaigns: [buildCampaign({ role })],
     members: [{ userId: USER.id, displayName: USER.displayName, role }],
     receivedInvitations: [],
+    integrations: [],
+    syncJobs: { error: [], pending: [], done: [] },
     pairedBrowsers: [],
     notificationSettings: {
       isReminderEnabled: true,

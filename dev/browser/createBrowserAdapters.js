@@ -4,6 +4,7 @@ import { createFakeCallAudio } from '../callAudio.fake';
 import { createFakePushService } from '../push.fake';
 import { browserAudioPlayer, createBrowserAudioRecorder } from './browserAudio';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileSharer } from './browserFileSharer';
 
 const CREDENTIALS_KEY = 'dev:credentials';
 const NOTIFICATIONS_KEY = 'dev:notifications';
@@ -65,6 +66,7 @@ export function createBrowserAdapters() {
     tokenStorage,
     connectivity,
     filePicker,
+    fileSharer: browserFileSharer,
     DateTimePicker: BrowserDateTimePicker,
     audioPlayer: browserAudioPlayer,
     audioRecorder: createBrowserAudioRecorder({ isMicrophoneGranted }),

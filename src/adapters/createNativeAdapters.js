@@ -3,6 +3,7 @@ import { audioRecorder } from './audioRecorder';
 import { connectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
+import { fileSharer } from './fileSharer';
 import { haptics } from './haptics';
 import { links } from './links';
 import { mailComposer } from './mailComposer';
@@ -28,6 +29,7 @@ export function createNativeAdapters({ apiUrl }) {
     connectivity,
     DateTimePicker,
     filePicker,
+    fileSharer,
     haptics,
     links,
     mailComposer,

@@ -3,11 +3,13 @@ import { describeSavedDrop } from '../utils/voicemails';
 import limits from './generated/limits.json';
 import { refreshCampaign, refreshQueries, refreshSummaries, replaceCalls } from './queryCache';
 import { queryKeys } from './queryKeys';
+import { createSyncRefresher } from './refreshSync';
 import { fetchCalls } from './services/callsApi';
 
 /** Returns a function that updates the query cache from the live events of a campaign. */
 export function createEventHandler({ queryClient, writeQueue, campaignId, showReminder }) {
   const changedContactIds = new Set();
+  const requestSyncRefresh = createSyncRefresher(queryClient, campaignId);
   let isFetching = false;
 
   /** Fetches only the calls of the changed contacts, so that a long list is not downloaded again. */
@@ -50,6 +52,8 @@ export function createEventHandler({ queryClient, writeQueue, campaignId, showRe
         return event.contactIds
           ? refreshContacts(event.contactIds)
           : refreshCampaign(queryClient, campaignId);
+      case 'sync.changed':
+        return requestSyncRefresh();
       case 'reminder.due':
         return showReminder(event.notification);
       case 'texts.changed':

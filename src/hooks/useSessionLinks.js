@@ -52,7 +52,10 @@ export function useLinkedSession() {
   useEffect(() => {
     if (isInCampaign) {
       clearSessionLink();
-      navigation.dispatch(StackActions.push('CallList', { sessionId: sessionLink.sessionId }));
+      const { sessionId, threadId } = sessionLink;
+      navigation.dispatch(
+        threadId ? StackActions.push('Thread', { threadId }) : StackActions.push('CallList', { sessionId }),
+      );
     } else if (sessionLink && isOnCall) {
       clearSessionLink();
       showToast({ message: 'That session is in another campaign. Switch to it after this call.' });

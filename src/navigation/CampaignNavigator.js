@@ -14,6 +14,7 @@ import { ResultPage } from '../pages/Dialer/ResultPage';
 import { PairBrowserPage } from '../pages/Extension/PairBrowserPage';
 import { PairedBrowsersPage } from '../pages/Extension/PairedBrowsersPage';
 import { ImportPage } from '../pages/Import/ImportPage';
+import { ConnectCrmPage } from '../pages/Integrations/ConnectCrmPage';
 import { ListenerResultPage } from '../pages/Listen/ListenerResultPage';
 import { ListenPage } from '../pages/Listen/ListenPage';
 import { EditSessionPage } from '../pages/Sessions/EditSessionPage';
@@ -69,6 +70,7 @@ export function CampaignNavigator() {
         <StackScreen name="Import" component={ImportPage} />
         <StackScreen name="PairedBrowsers" component={PairedBrowsersPage} />
         <StackScreen name="PairBrowser" component={PairBrowserPage} />
+        <StackScreen name="ConnectCrm" component={ConnectCrmPage} />
         <StackScreen name="NotificationSettings" component={NotificationSettingsPage} />
         <StackScreen name="UnsentChanges" component={UnsentChangesPage} />
         <StackScreen name="CampaignPicker" component={CampaignPickerPage} />

@@ -7,6 +7,7 @@ import { useLinkedSession } from '../hooks/useSessionLinks';
 import { UnassignedCallsPage } from '../pages/Calls/UnassignedCallsPage';
 import { ExtensionInboxPage } from '../pages/Extension/ExtensionInboxPage';
 import { HomePage } from '../pages/Home/HomePage';
+import { IntegrationsPage } from '../pages/Integrations/IntegrationsPage';
 import { SchedulePage } from '../pages/Sessions/SchedulePage';
 import { SettingsPage } from '../pages/Settings/SettingsPage';
 import { TeamPage } from '../pages/Team/TeamPage';
@@ -36,6 +37,7 @@ export function SidebarNavigator() {
       <Drawer.Screen name="UnassignedCalls" component={UnassignedCallsPage} />
       <Drawer.Screen name="Voicemails" component={VoicemailsPage} />
       {role !== 'principal' && <Drawer.Screen name="ExtensionInbox" component={ExtensionInboxPage} />}
+      {role !== 'principal' && <Drawer.Screen name="Integrations" component={IntegrationsPage} />}
       {role === 'owner' && <Drawer.Screen name="Team" component={TeamPage} />}
       <Drawer.Screen name="Settings" component={SettingsPage} />
     </Drawer.Navigator>

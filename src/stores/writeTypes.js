@@ -12,6 +12,7 @@ import * as attemptsApi from '../api/services/attemptsApi';
 import * as callsApi from '../api/services/callsApi';
 import * as contactsApi from '../api/services/contactsApi';
 import * as sessionsApi from '../api/services/sessionsApi';
+import * as textsApi from '../api/services/textsApi';
 import {
   previewCallMove,
   previewCallPatch,
@@ -123,6 +124,13 @@ export const WRITE_TYPES = {
     preview: previewDoNotCall,
     storeResponse: (queryClient, response, { campaignId, payload }) =>
       updateCallLists(queryClient, campaignId, (calls) => previewDoNotCall(calls, payload)),
+  },
+  // { callId, contactId, message: CallTextInput, confirmedUntil: epoch milliseconds }
+  sendText: {
+    getRecordKey: ({ message }) => `text:${message.id}`,
+    getDependencyKey: ({ callId }) => `new-call:${callId}`,
+    send: ({ callId, message, confirmedUntil }) =>
+      textsApi.sendCallText(callId, { ...message, isOutsideHoursConfirmed: Date.now() < confirmedUntil }),
   },
   // { sessionId }
   startSession: {

@@ -58,8 +58,9 @@ function describePatch(patch) {
 }
 
 /** Returns `{ icon, summary, text? }` for a queued write. `text` is what the user entered. */
-export function describeWrite({ type, payload: { result, patch, text } }) {
+export function describeWrite({ type, payload: { message, result, patch, text } }) {
   if (type === 'saveNotes') return { icon: 'create', summary: 'Call notes', text };
+  if (type === 'sendText') return { icon: 'chatbubble', summary: 'Follow-up text', text: message.body };
   if (result)
     return {
       icon: OUTCOME_DISPLAY[result.outcome].icon,

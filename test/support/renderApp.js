@@ -44,6 +44,7 @@ function createFakeDevice(storedCredentials) {
       audioRecorder: createFakeAudioRecorder(),
       callAudio: createFakeCallAudio(),
       filePicker: { pickFile: jest.fn() },
+      fileSharer: { shareCsv: jest.fn(async () => {}) },
       haptics: { playSuccess: jest.fn(), playImpact: jest.fn() },
       links: createFakeLinks(),
       pushService: createFakePushService(),

@@ -31,6 +31,16 @@ const CONTACT_THREADS = [
 ];
 const UNKNOWN_THREAD = [[5800, 'in', 'Is this the Alvarez campaign? How do I get a yard sign?']];
 
+function markReadByTeam(transaction, thread, sequence) {
+  return queryRows(
+    transaction,
+    `insert into thread_reads (thread_id, user_id, sequence)
+     select $1, user_id, $3 from memberships where campaign_id = $2
+     on conflict (thread_id, user_id) do update set sequence = excluded.sequence`,
+    [thread.id, thread.campaignId, sequence],
+  );
+}
+
 async function insertThread(transaction, { campaign, principalId, clock }, contact, messages) {
   const thread = await findOrCreateThread(transaction, {
     campaignId: campaign.id,
@@ -39,7 +49,7 @@ async function insertThread(transaction, { campaign, principalId, clock }, conta
   });
   for (const [ageMin, direction, body] of messages) {
     const sentAt = subMinutes(clock.now(), ageMin);
-    await appendText(transaction, {
+    const { sequence } = await appendText(transaction, {
       threadId: thread.id,
       campaignE164: campaign.callerIdE164,
       direction,
@@ -49,6 +59,7 @@ async function insertThread(transaction, { campaign, principalId, clock }, conta
       createdAt: sentAt,
       sentAt,
     });
+    if (direction === 'out') await markReadByTeam(transaction, thread, sequence);
   }
 }
 

@@ -47,8 +47,9 @@ export function Sidebar({ navigation, state }) {
   const user = useCurrentUser();
   const confirmSignOut = useSignOut();
   const unsentCount = useUnsentWrites().length;
-  const unassignedCount = useHome().data?.staff?.unassignedCallCount;
-  const inboxCount = useHome().data?.staff?.inboxCallCount;
+  const staffFigures = useHome().data?.staff;
+  const unassignedCount = staffFigures?.unassignedCallCount;
+  const inboxCount = staffFigures?.inboxCallCount;
   const { unreadCount } = useTextingStatus();
   const isPrincipal = campaign.role === 'principal';
 
@@ -105,6 +106,14 @@ export function Sidebar({ navigation, state }) {
         />
       )}
       <SidebarItem icon="recording" label="Voicemails" {...linkTo('Voicemails')} />
+      {!isPrincipal && (
+        <SidebarItem
+          icon="sync"
+          label="Integrations"
+          count={staffFigures && staffFigures.syncErrorCount + staffFigures.awaitingExportCount}
+          {...linkTo('Integrations')}
+        />
+      )}
       {campaign.role === 'owner' && <SidebarItem icon="people" label="Team" {...linkTo('Team')} />}
 
       <View style={styles.account}>

@@ -5,6 +5,7 @@ import { getSessionCallsOptions } from '../../hooks/useCalls';
 import { useCapabilities, useMembers } from '../../hooks/useCampaigns';
 import { useLiveUpdates } from '../../hooks/useLiveUpdates';
 import { useOpenSessions } from '../../hooks/useSessions';
+import { useTextTemplates } from '../../hooks/useTextTemplates';
 
 /** Renders nothing. Keeps the open sessions and their calls loaded and current, for offline use. */
 export function CampaignSync() {
@@ -17,6 +18,7 @@ export function CampaignSync() {
   useLiveUpdates(campaign.id);
   useCapabilities();
   useMembers();
+  useTextTemplates();
   useQueries({
     queries: sessionIds.map((id) => ({
       ...getSessionCallsOptions(campaign.id, id),

@@ -50,8 +50,16 @@ export function NotificationSettingsPage() {
                 {...bindSetting('isCalendarEmailEnabled')}
               />
             </Card>
+            <Card title="Texts">
+              <SwitchRow
+                icon="chatbubble-outline"
+                label="Replies"
+                hint="When a text arrives in a conversation that you can see"
+                {...bindSetting('isTextReplyEnabled')}
+              />
+            </Card>
             <AppText variant="secondary" color="textSecondary">
-              {`These settings cover the sessions in which you make the calls, in all your campaigns. Emails go to ${user.email}.`}
+              {`These settings apply in all your campaigns. Reminders cover the sessions in which you make the calls. Emails go to ${user.email}.`}
             </AppText>
           </>
         )}

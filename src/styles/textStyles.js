@@ -1,0 +1,105 @@
+import { createThemedStyles } from './createThemedStyles';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
+
+const BUBBLE_RADIUS = 18;
+
+export const useTextStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  centeredText: { textAlign: 'center' },
+
+  inbox: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  inboxNotice: { marginBottom: SPACING.md },
+  threadRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstThreadRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastThreadRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  threadLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  unreadCount: {
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primary,
+  },
+  unreadCountText: { fontWeight: '700' },
+  iconCount: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+
+  timeline: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  entry: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  dayLabel: { textAlign: 'center', paddingVertical: SPACING.xs },
+  resultBadge: { alignSelf: 'center', marginVertical: SPACING.xs },
+  bubble: {
+    maxWidth: '82%',
+    paddingHorizontal: SPACING.md + 2,
+    paddingVertical: SPACING.sm + 1,
+    borderRadius: BUBBLE_RADIUS,
+  },
+  outboundBubble: { alignSelf: 'flex-end', borderBottomRightRadius: 6, backgroundColor: colors.primary },
+  inboundBubble: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  failedBubble: { backgroundColor: colors.dangerTint },
+  outboundStatus: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  inlineAction: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+    paddingLeft: SPACING.sm,
+  },
+
+  templateScroller: {
+    flexGrow: 0,
+    marginHorizontal: -SPACING.lg,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+  templateChips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 132,
+    paddingHorizontal: SPACING.md + 2,
+    paddingVertical: SPACING.sm + 2,
+    borderWidth: 1,
+    borderRadius: BUBBLE_RADIUS,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    fontSize: 15,
+    lineHeight: 21,
+    textAlignVertical: 'top',
+  },
+  filledInput: { minHeight: 86, borderColor: colors.accent },
+  sendButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primary,
+  },
+  meter: { gap: 2 },
+  meterLine: { flexDirection: 'row', alignItems: 'center' },
+
+  fieldChips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  preview: { padding: SPACING.md, borderRadius: RADIUS.input, backgroundColor: colors.accentTint },
+}));
