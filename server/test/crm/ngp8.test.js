@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { receiveText } from '../../src/modules/texts/inbound.js';
 import { createCall, createCallList, saveResult } from '../support/factories.js';
 import {
   createConnectedList,
@@ -137,6 +138,19 @@ describe('the person', () => {
     await server.runDueJobs();
     expect(person.suppressions).toEqual([{ suppressionCode: 'NC' }]);
   });
+});
+
+it('suppresses calls to a contact who replies STOP', async () => {
+  const { campaign, call, person } = await syncResult();
+  const from = call.contact.phones[0].e164;
+  await receiveText(server.context, {
+    providerId: randomUUID(),
+    from,
+    to: campaign.callerIdE164,
+    body: 'STOP',
+  });
+  await server.runDueJobs();
+  expect(person.suppressions).toEqual([{ suppressionCode: 'NC' }]);
 });
 
 describe('a correction', () => {
