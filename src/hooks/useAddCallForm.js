@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { refreshSummaries, storeCall } from '../api/queryCache';
@@ -78,19 +78,20 @@ export function useAddCallForm(routeParams) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { startCalling, isStarting } = useStartCalling();
-  // Constant across retries, so that a lost response creates no second call.
-  const [callId] = useState(randomUUID);
+  const lastRequestRef = useRef(null);
   const [conflict, setConflict] = useState(null);
   const form = useForm({ defaultValues: getDefaultValues(routeParams) });
   useFormDraft(form, getDraftKey(campaign.id, routeParams));
 
   const saveMutation = useMutation({
-    mutationFn: ({ values, isDuplicatePhoneAllowed }) =>
-      createCall(campaign.id, {
-        id: callId,
-        isDuplicatePhoneAllowed,
-        ...buildCallInput(values, campaign.country),
-      }),
+    mutationFn({ values, isDuplicatePhoneAllowed }) {
+      const input = buildCallInput(values, campaign.country);
+      const inputText = JSON.stringify(input);
+      // A retry repeats the id, so that it creates no second call. The server would ignore changed input under it.
+      if (lastRequestRef.current?.inputText !== inputText)
+        lastRequestRef.current = { inputText, id: randomUUID() };
+      return createCall(campaign.id, { ...input, id: lastRequestRef.current.id, isDuplicatePhoneAllowed });
+    },
     onSuccess(call, { shouldStartCalling }) {
       storeCall(queryClient, call);
       refreshSummaries(queryClient, campaign.id);

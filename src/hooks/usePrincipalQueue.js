@@ -28,7 +28,10 @@ export function usePrincipalQueue(nextSession) {
   const unassignedCalls = (unassignedQuery.data ?? []).filter(
     (call) => isCallable(call) && isDue(call, now) && (call.principalId ?? user.id) === user.id,
   );
-  const callbacks = unassignedCalls.filter((call) => call.callbackAt);
+  // While a callback joins the session, the two lists are refetched separately and can both contain it.
+  const callbacks = unassignedCalls.filter(
+    (call) => call.callbackAt && !sessionCalls?.some(({ id }) => id === call.id),
+  );
   if (!nextSession) {
     return {
       session: null,

@@ -33,22 +33,27 @@ function predictOpenPledge(
   return { id, amountCents: pledgeCents, balanceCents, dueDate: pledgeDate };
 }
 
+function predictLastResult(attemptId, { outcome, pledgeId, pledgeCents = null, notes = '', startedAt }) {
+  const isNewPledge = outcome === 'pledged' && (pledgeId ?? attemptId) === attemptId;
+  return { attemptId, outcome, pledgeCents, isNewPledge, notes, startedAt };
+}
+
 /** Returns `contact` as it will be once the result is accepted. */
 export function previewContactResult(contact, { attemptId, result }) {
-  const { outcome, pledgeCents = null, notes = '', startedAt } = result;
+  const { outcome, startedAt } = result;
   const isFlagged = (phone) => outcome === 'wrong_number' && phone.e164 === result.e164;
   const isLatest = !contact.lastResult || new Date(contact.lastResult.startedAt) <= new Date(startedAt);
   return {
     ...contact,
     phones: contact.phones.map((phone) => (isFlagged(phone) ? { ...phone, isWrongNumber: true } : phone)),
     openPledge: predictOpenPledge(contact, attemptId, result),
-    lastResult: isLatest ? { attemptId, outcome, pledgeCents, notes, startedAt } : contact.lastResult,
+    lastResult: isLatest ? predictLastResult(attemptId, result) : contact.lastResult,
   };
 }
 
 /** Sets `hasUnsentResult` on the result's call. A call that is pending again moves to the end. */
 export function previewResult(calls, { attemptId, contactId, result }) {
-  const { callId, outcome, pledgeCents = null, notes = '', startedAt, revision = 1 } = result;
+  const { callId, outcome, revision = 1 } = result;
   const contactCalls = mapContact(calls, contactId, (contact) =>
     previewContactResult(contact, { attemptId, result }),
   );
@@ -61,7 +66,7 @@ export function previewResult(calls, { attemptId, contactId, result }) {
 
   const attempts = isLastAttempt ? call.attempts : call.attempts + 1;
   const status = predictStatus(outcome, attempts);
-  const lastResult = { attemptId, outcome, pledgeCents, notes, startedAt };
+  const lastResult = predictLastResult(attemptId, result);
   const previewedCall = { ...call, attempts, status, lastResult, hasUnsentResult: true };
   if (status !== 'pending' || isLastAttempt) return mapCall(contactCalls, callId, () => previewedCall);
   return [...contactCalls.filter(({ id }) => id !== callId), previewedCall];

@@ -5,11 +5,8 @@ const CONVERSATION_OUTCOMES = ['pledged', 'declined', 'callback'];
 
 const hasPledge = (call) => call.lastResult?.outcome === 'pledged';
 
-/** A new pledge has the id of its attempt. Any other open pledge was updated, and counts where it was made. */
-function hasNewPledge(call) {
-  const { openPledge } = call.contact;
-  return hasPledge(call) && (!openPledge || openPledge.id === call.lastResult.attemptId);
-}
+/** An updated pledge counts in the session in which it was made. */
+const hasNewPledge = (call) => call.lastResult?.isNewPledge;
 
 /** Returns the totals of `session`. While they predate a result in `calls`, they are computed from `calls`. */
 function getTotals(session, calls, unsentResults) {

@@ -61,7 +61,14 @@ it('lists a result that was logged offline as not sent', async () => {
 
 it('shows the last result when the history cannot be loaded', async () => {
   const startedAt = new Date().toISOString();
-  const lastResult = { attemptId: RECORD_ID, outcome: 'declined', pledgeCents: null, notes: '', startedAt };
+  const lastResult = {
+    attemptId: RECORD_ID,
+    outcome: 'declined',
+    pledgeCents: null,
+    isNewPledge: false,
+    notes: '',
+    startedAt,
+  };
   const arrangeApi = (api) => api.fail('listContactAttempts', 500, 'internal_error');
 
   await openCallDetail({ contact: { lastResult } }, { arrangeApi });

@@ -18,6 +18,7 @@ it('shows the do-not-call flag, the open pledge and the last result', async () =
   const startedAt = new Date().toISOString();
   const lastResult = {
     attemptId: randomUUID(),
+    isNewPledge: false,
     outcome: 'declined',
     pledgeCents: null,
     notes: '',

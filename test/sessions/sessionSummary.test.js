@@ -17,6 +17,7 @@ function createSummaryApi(sessionFields) {
   });
   const lastResult = {
     attemptId: randomUUID(),
+    isNewPledge: true,
     outcome: 'pledged',
     pledgeCents: 250_000,
     notes: '',

@@ -31,7 +31,7 @@ it("includes an accepted result before the session's totals are refetched", () =
   const call = buildCall({
     status: 'completed',
     attempts: 1,
-    lastResult: { attemptId: 'attempt-1', ...PLEDGE },
+    lastResult: { attemptId: 'attempt-1', isNewPledge: true, ...PLEDGE },
   });
 
   const { totals } = summarizeWithWrites([call], []);
@@ -46,6 +46,19 @@ it('does not count an updated pledge again', () => {
   const { totals } = summarizeWithWrites(
     [call],
     [buildResultWrite(call, { ...PLEDGE, pledgeId: 'pledge-1' })],
+  );
+
+  expect(totals.pledgedCents).toBe(0);
+});
+
+it('does not count an updated pledge that was paid on the call', () => {
+  const call = buildCall({
+    contact: { openPledge: { id: 'pledge-1', amountCents: 250_000, balanceCents: 250_000 } },
+  });
+
+  const { totals } = summarizeWithWrites(
+    [call],
+    [buildResultWrite(call, { ...PLEDGE, pledgeId: 'pledge-1', isPaid: true })],
   );
 
   expect(totals.pledgedCents).toBe(0);

@@ -2083,6 +2083,8 @@ export interface components {
             /** @enum {string} */
             outcome: "pledged" | "declined" | "callback" | "no_answer" | "voicemail" | "wrong_number" | "refused";
             pledgeCents: number | null;
+            /** @description The result created a pledge, as opposed to updating an earlier one */
+            isNewPledge: boolean;
             notes: string;
             /** Format: date-time */
             startedAt: string;

@@ -56,7 +56,7 @@ function FreeDay({ weekQuery }) {
   return (
     <View style={styles.freeDay}>
       {weekQuery.isPending ? (
-        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+        <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.accent} />
       ) : (
         <AppText color="textSecondary">
           {weekQuery.data ? 'No call time on this day' : 'No open sessions on this day'}

@@ -49,7 +49,7 @@ export function SessionSummaryPage({ navigation, route }) {
         )
       }
     >
-      <QueryView query={{ data: summary, error: sessionQuery.error ?? callsQuery.error, refetch: refresh }}>
+      <QueryView query={{ data: summary, error: sessionQuery.error ?? callsQuery.error }}>
         {({ totals, remaining, pledgedCalls }) => (
           <>
             <SessionTotals totals={totals} isOpen={isOpen} />

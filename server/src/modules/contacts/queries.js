@@ -21,7 +21,8 @@ export const IS_ATTEMPT_VISIBLE = `($1::uuid is null or attempt.principal_id = $
 /** Returns a subquery for the latest visible result among the attempts that match `condition`. */
 export const selectLastResult = (condition) => `(
   select to_json(result) from (
-    select id as "attemptId", outcome, pledge_cents as "pledgeCents", notes, started_at as "startedAt"
+    select id as "attemptId", outcome, pledge_cents as "pledgeCents", notes, started_at as "startedAt",
+      pledge_id is not distinct from id as "isNewPledge"
     from attempts attempt
     where ${condition} and outcome is not null and ${IS_ATTEMPT_VISIBLE}
     order by started_at desc limit 1

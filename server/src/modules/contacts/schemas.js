@@ -28,6 +28,7 @@ export const ResultSummarySchema = z
     attemptId: IdSchema,
     outcome: z.enum(OUTCOMES),
     pledgeCents: z.int().nullable(),
+    isNewPledge: z.boolean().describe('The result created a pledge, as opposed to updating an earlier one'),
     notes: z.string(),
     startedAt: TimestampSchema,
   })
