@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createDemoTeam, createSessionWithCalls, createTeam } from '../support/api';
-import { captureScreen, getButton, getText, openApp } from '../support/app';
+import { captureScreen, getButton, getText, openApp, openSidebarItem } from '../support/app';
 
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
@@ -33,7 +33,7 @@ test('Add a call', async ({ page, context }) => {
   const { owner } = await createTeam();
   await createSessionWithCalls(owner, ['Maximiliana Featherstonehaugh-Montgomery']);
   await openApp(page, owner);
-  await getButton(page, 'Add One call').click();
+  await openSidebarItem(page, 'Add a call');
   await expect(getField(page, 'First name')).toBeVisible();
   await captureScreen(page, 'add-call');
 

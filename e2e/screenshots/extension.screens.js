@@ -24,7 +24,7 @@ test('inbox and paired browsers', async ({ page }) => {
   });
   await openApp(page, staff);
   await captureWithText(page, 'In the inbox', 'home');
-  await openSidebarItem(page, /^Extension inbox/);
+  await getButton(page, '4 In the inbox').click();
   await captureWithText(page, '2 browsers can add calls', 'inbox');
 
   await getButton(page, 'Select').click();

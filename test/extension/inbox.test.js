@@ -75,6 +75,18 @@ it('shows the count in the sidebar', async () => {
   expect(getButton('Extension inbox, 3')).toBeOnTheScreen();
 });
 
+it('opens from its card on Home', async () => {
+  const calls = NAMES.map(buildInboxCall);
+  const { user } = await renderApp(
+    createApi({ role: 'staff', calls, home: { staff: { inboxCallCount: 3 } } }),
+  );
+
+  await user.press(getButton('3 In the inbox'));
+  await advanceTime(10);
+
+  expect(getListedNames()).toEqual(NAMES);
+});
+
 it('is not offered to a principal', async () => {
   const { user } = await renderApp(createApi({ role: 'principal' }));
 

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount } from '../../utils/numbers';
+import { formatCount, pluralize } from '../../utils/numbers';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { Icon } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
 import { MetricCard, MetricRow } from '../common/MetricCard';
 import { SectionHeading } from '../common/SectionHeading';
 import { SessionCard } from '../sessions/SessionCard';
 
 /** The staff's shortcuts and the open `sessions`. */
-export function StaffOverview({ unassignedCallCount, sessions }) {
+export function StaffOverview({ unassignedCallCount, inboxCallCount, sessions }) {
   const navigation = useNavigation();
   const openNewSession = () => navigation.navigate('NewSession');
   return (
@@ -21,20 +22,23 @@ export function StaffOverview({ unassignedCallCount, sessions }) {
           onPress={() => navigation.navigate('Import')}
         />
         <MetricCard
-          icon="person-add"
+          icon="extension-puzzle"
           tone="success"
-          value="Add"
-          label="One call"
-          onPress={() => navigation.navigate('AddCall')}
-        />
-        <MetricCard
-          icon="file-tray"
-          tone="warning"
-          value={formatCount(unassignedCallCount)}
-          label="Unassigned"
-          onPress={() => navigation.navigate('UnassignedCalls')}
+          value={formatCount(inboxCallCount)}
+          label="In the inbox"
+          onPress={() => navigation.navigate('ExtensionInbox')}
         />
       </MetricRow>
+      {unassignedCallCount > 0 && (
+        <ListGroup>
+          <ListRow
+            title={pluralize(unassignedCallCount, 'unassigned call')}
+            leading={<IconBox icon="file-tray" tone="warning" />}
+            trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+            onPress={() => navigation.navigate('UnassignedCalls')}
+          />
+        </ListGroup>
+      )}
       <SectionHeading title="Sessions" action={{ label: 'New session', onPress: openNewSession }} />
       {sessions.map((session) => (
         <SessionCard key={session.id} session={session} />
