@@ -6,6 +6,7 @@ import { showToast } from '../stores/feedbackStore';
 import { toCalendarDate } from '../utils/dates';
 import { buildResultFields, getInitialValues, isDoNotCallChosen, validateResult } from '../utils/resultForm';
 import { useDraft } from './useDraft';
+import { useFollowUpText } from './useFollowUpText';
 import { useEnqueueWrites } from './useWrites';
 
 /**
@@ -31,6 +32,7 @@ export function useResultForm(target, draftKey) {
   // The pledge that this attempt created is the result itself, not an earlier pledge to update.
   const openPledge = target.openPledge?.id === attemptId ? null : target.openPledge;
   const values = { ...getInitialValues({ ...target, openPledge, today }), ...edits };
+  const followUpText = useFollowUpText(target, values);
   const validate = (now) => validateResult(values, { openPledge, savedCallbackAt: saved?.callbackAt, now });
 
   function buildWrites(unsentNotes) {
@@ -44,7 +46,7 @@ export function useResultForm(target, draftKey) {
       { type: 'saveResult', subject, payload: { attemptId, contactId, result } },
     ];
     if (isDoNotCallChosen(values)) writes.push({ type: 'markDoNotCall', subject, payload: { contactId } });
-    return writes;
+    return [...writes, ...(followUpText?.buildWrites() ?? [])];
   }
 
   /** Calls `onSaved()` once the result is stored on the device, or `onInvalid(fieldName)`. Saves only once. */
@@ -75,6 +77,7 @@ export function useResultForm(target, draftKey) {
     openPledge,
     today,
     values,
+    followUpText,
     errors: validatedAt ? validate(validatedAt) : {},
     isEdited: edits !== undefined,
     setValues: (changes) => saveEdits({ ...edits, ...changes }),

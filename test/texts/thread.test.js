@@ -120,3 +120,16 @@ it('saves a new template with an inserted merge field', async () => {
     { name: 'Lunch', body: 'Join us, {first_name}', purpose: 'general' },
   ]);
 });
+
+it('deletes a template after a confirmation', async () => {
+  const { api, pressButton } = await openInbox({ role: 'staff' });
+  api.respondWith('deleteTextTemplate', () => void api.records.textTemplates.shift());
+  await pressButton('Templates');
+  await pressButton(/^Thank you/);
+
+  await pressButton('Delete template');
+  await pressButton('Delete');
+
+  expect(queryHeading('Templates')).toBeOnTheScreen();
+  expect(screen.queryByText('Thank you')).toBeNull();
+});

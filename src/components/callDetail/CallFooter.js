@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useCallState } from '../../contexts/CallControllerContext';
+import { useTextingStatus } from '../../hooks/useTexts';
 import { useIsOnline } from '../../stores/connectionStore';
+import { useLayoutStyles } from '../../styles/layoutStyles';
 import { FooterNote } from '../callList/FooterNote';
 import { Button } from '../common/Button';
+import { TextButton } from '../texts/TextButton';
 
 function getBlockedReason(contact, phone, isOnline, activeCall) {
   if (contact.doNotCall) return `${contact.firstName} is on the do-not-call list.`;
@@ -16,6 +19,8 @@ function getBlockedReason(contact, phone, isOnline, activeCall) {
 /** Dials `phone`, which is undefined if the contact has no usable number. */
 export function CallFooter({ call, phone }) {
   const navigation = useNavigation();
+  const styles = useLayoutStyles();
+  const { unavailableMessage } = useTextingStatus();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const activeCall = useCallState((state) => state.activeCall);
   const blockedReason = getBlockedReason(call.contact, phone, useIsOnline(), activeCall);
@@ -30,14 +35,18 @@ export function CallFooter({ call, phone }) {
     return <Button label="Done" variant="secondary" isCompact onPress={() => Keyboard.dismiss()} />;
   return (
     <>
-      <FooterNote text={blockedReason} />
-      <Button
-        label="Call"
-        icon="call"
-        variant="call"
-        isDisabled={Boolean(blockedReason)}
-        onPress={openDialer}
-      />
+      <FooterNote text={blockedReason ?? unavailableMessage} />
+      <View style={styles.wrappingRow}>
+        <TextButton call={call} phone={phone} style={styles.grow} />
+        <Button
+          label="Call"
+          icon="call"
+          variant="call"
+          isDisabled={Boolean(blockedReason)}
+          onPress={openDialer}
+          style={styles.grow}
+        />
+      </View>
     </>
   );
 }

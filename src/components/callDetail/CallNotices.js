@@ -1,5 +1,6 @@
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useCallActions } from '../../hooks/useCallActions';
+import { useOpenCallThread } from '../../hooks/useOpenCallThread';
 import { formatDate, formatDayAndTime, fromCalendarDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { Notice } from '../common/Notice';
@@ -13,6 +14,7 @@ function describePledge({ amountCents, dueDate }, timeZone) {
 export function CallNotices({ call }) {
   const { timeZone } = useCampaign();
   const { unskipCall } = useCallActions();
+  const { openThread } = useOpenCallThread(call);
   const { doNotCall, openPledge, firstName } = call.contact;
   return (
     <>
@@ -22,6 +24,7 @@ export function CallNotices({ call }) {
           icon="ban"
           title="Do not call"
           message={`No one in the campaign can call ${firstName}.`}
+          action={{ label: 'Review', onPress: () => openThread(call.contact.phones[0]) }}
         />
       )}
       {call.status === 'skipped' && (

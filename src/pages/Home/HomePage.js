@@ -5,6 +5,7 @@ import { Page } from '../../components/common/Page';
 import { QueryView } from '../../components/common/QueryView';
 import { CallerIdNotice } from '../../components/home/CallerIdNotice';
 import { HomeOverview } from '../../components/home/HomeOverview';
+import { InboxButton } from '../../components/texts/InboxButton';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useHome } from '../../hooks/useCampaigns';
 import { useResumeAttempt } from '../../hooks/useResumeAttempt';
@@ -27,11 +28,14 @@ export function HomePage({ navigation }) {
       title={campaign.name}
       leading="menu"
       actions={
-        <IconButton
-          icon="search"
-          label="Search contacts"
-          onPress={() => navigation.navigate('ContactSearch')}
-        />
+        <>
+          {campaign.role !== 'staff' && <InboxButton />}
+          <IconButton
+            icon="search"
+            label="Search contacts"
+            onPress={() => navigation.navigate('ContactSearch')}
+          />
+        </>
       }
       onRefresh={refresh}
     >
