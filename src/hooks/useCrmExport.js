@@ -21,7 +21,7 @@ export function useCrmExport(system) {
     const hasFile = await requestConfirmation({
       icon: 'document-text',
       title: 'Do you have the file?',
-      message: `If you saved or sent it, we'll leave its ${rowsText} out of the next export. Load it into ${name} to finish.`,
+      message: `If you saved or sent it, we'll mark ${rowsText} as exported. Load it into ${name} to finish.`,
       confirmLabel: 'I have it',
       cancelLabel: 'Not yet',
     });

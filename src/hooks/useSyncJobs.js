@@ -41,7 +41,7 @@ export function useSyncJobActions({ id, contactName, target }) {
     const isConfirmed = await requestConfirmation({
       icon: 'close-circle',
       title: `Dismiss this update for ${contactName}?`,
-      message: `It stays in Pledgeline, but won't be sent to ${CRM_DISPLAY[target].name} again.`,
+      message: `${CRM_DISPLAY[target].name} won't get it. The call stays in Pledgeline.`,
       confirmLabel: 'Dismiss',
       isDestructive: true,
     });

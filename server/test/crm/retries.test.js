@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { LEASE_DURATION_MIN } from '../../src/modules/sync/jobStates.js';
 import { runSyncQueue } from '../../src/modules/sync/tasks.js';
+import { generateEmail, postSignUp } from '../support/accounts.js';
 import { createTeam, saveResult } from '../support/factories.js';
 import { subscribeSocket } from '../support/socketClient.js';
 import {
@@ -72,6 +73,18 @@ describe('a failing CRM', () => {
   ])('with status %i leaves the job in %s', async (status, state, lastError) => {
     expect((await sendWithFault({ status })).job).toMatchObject({ state, lastError, tries: 0 });
   });
+});
+
+it('runs a sync job after the other due jobs', async () => {
+  const { staff, call, fake, apiKey } = await createConnectedList(server);
+  const email = generateEmail();
+  let wasCodeSentFirst;
+  const onRequest = () => (wasCodeSentFirst = server.sentEmails.some(({ to }) => to === email));
+  fake.injectFault(apiKey, { request: NOTE_REQUEST, isApplied: true, onRequest });
+  await saveResult(staff, call, PLEDGE);
+  await postSignUp(server, { email });
+  await server.runDueJobs();
+  expect(wasCodeSentFirst).toBe(true);
 });
 
 describe('a resend', () => {

@@ -16,6 +16,8 @@ export const SYNC_ERROR_CODES = [
 
 /** The delay before each retry. A failure of the last retry moves the job to `error`. */
 export const RETRY_DELAYS_MIN = [1, 5, 30, 120];
+/** Runs after other due jobs, so that a backlog for a slow CRM does not come before codes and reminders. */
+export const SYNC_TASK_PRIORITY = 10;
 export const MAX_EXPORT_ROW_COUNT = 2000;
 
 /** The outcomes as they are written to a CRM. */

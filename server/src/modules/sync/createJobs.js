@@ -1,6 +1,7 @@
 import { queryRow, queryRows, runTransaction } from '../../db/database.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { lockContact } from '../contacts/queries.js';
+import { SYNC_TASK_PRIORITY } from './constants.js';
 
 /** Long enough that pauses in typing do not each add a note to the CRM. */
 const NOTES_DEBOUNCE_MS = 60_000;
@@ -9,7 +10,8 @@ const NOTES_DEBOUNCE_MS = 60_000;
 export const START_QUEUES = `
   select from (select distinct integration_id, contact_id from job) queue,
     graphile_worker.add_job('runSyncQueue',
-      json_build_object('integrationId', queue.integration_id, 'contactId', queue.contact_id))`;
+      json_build_object('integrationId', queue.integration_id, 'contactId', queue.contact_id),
+      priority => ${SYNC_TASK_PRIORITY})`;
 
 const RESULT_SNAPSHOT = `jsonb_build_object(
   'outcome', attempt.outcome, 'revision', attempt.revision, 'startedAt', attempt.started_at, 'e164', attempt.e164,

@@ -4,7 +4,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { integrations, syncJobs } from '../../db/schema/integrations.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
-import { RETRY_DELAYS_MIN } from './constants.js';
+import { RETRY_DELAYS_MIN, SYNC_TASK_PRIORITY } from './constants.js';
 
 /** Much longer than the requests between two renewals. After this, a `sending` job counts as abandoned. */
 export const LEASE_DURATION_MIN = 3;
@@ -15,7 +15,7 @@ export class LeaseLostError extends Error {}
 const isLeased = (job) => and(eq(syncJobs.id, job.id), eq(syncJobs.leaseId, job.leaseId));
 
 function scheduleQueue(transaction, { id, integrationId, contactId, nextRunAt }, now) {
-  const options = { delayMs: nextRunAt - now, jobKey: `runSyncQueue:${id}` };
+  const options = { delayMs: nextRunAt - now, jobKey: `runSyncQueue:${id}`, priority: SYNC_TASK_PRIORITY };
   return enqueueJob(transaction, 'runSyncQueue', { integrationId, contactId }, options);
 }
 
@@ -89,10 +89,8 @@ async function releaseJob(transaction, job, values) {
     .update(syncJobs)
     .set({ leaseId: null, nextRunAt: null, ...values })
     .where(isLeased(job));
-  await enqueueJob(transaction, 'runSyncQueue', {
-    integrationId: job.integrationId,
-    contactId: job.contactId,
-  });
+  const queue = { integrationId: job.integrationId, contactId: job.contactId };
+  await enqueueJob(transaction, 'runSyncQueue', queue, { priority: SYNC_TASK_PRIORITY });
 }
 
 /** `state` is `done` or `awaiting_export`. */
