@@ -8,6 +8,7 @@ import { FieldError } from '../common/FieldError';
 import { Page } from '../common/Page';
 import { TapGuard } from '../dialer/TapGuard';
 import { SharedNotesCard } from '../notes/SharedNotesCard';
+import { FollowUpTextCard } from '../texts/FollowUpTextCard';
 import { FollowUpCard } from './FollowUpCard';
 import { NotesCard } from './NotesCard';
 import { OutcomePicker } from './OutcomePicker';
@@ -78,6 +79,7 @@ export function ResultForm({ form, title, notice, caption, saveAction, secondary
       ) : (
         <NotesCard value={values.notes} onChange={(notes) => setValues({ notes })} />
       )}
+      {form.followUpText && <FollowUpTextCard followUp={form.followUpText} />}
     </Page>
   );
 }

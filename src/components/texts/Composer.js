@@ -80,7 +80,7 @@ export function Composer({ thread, actions: { sendText, isSending, sendError }, 
         <TextMeter
           body={body}
           measurement={measurement}
-          note={thread.optOutFooter && `with “${thread.optOutFooter}”`}
+          note={thread.optOutFooter && 'with the STOP line'}
           onChange={draft.setBody}
         />
       )}
