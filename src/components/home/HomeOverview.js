@@ -36,11 +36,7 @@ export function HomeOverview({ home, sessions }) {
         </>
       )}
       {staff && (
-        <StaffOverview
-          unassignedCallCount={staff.unassignedCallCount}
-          inboxCallCount={staff.inboxCallCount}
-          sessions={sessions.filter((session) => session !== nextSession)}
-        />
+        <StaffOverview figures={staff} sessions={sessions.filter((session) => session !== nextSession)} />
       )}
     </>
   );

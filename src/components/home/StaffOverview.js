@@ -6,10 +6,13 @@ import { Icon } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
 import { MetricCard, MetricRow } from '../common/MetricCard';
 import { SectionHeading } from '../common/SectionHeading';
+import { AwaitingExportRow } from '../integrations/AwaitingExportRow';
+import { SyncErrorCard } from '../integrations/SyncErrorCard';
 import { SessionCard } from '../sessions/SessionCard';
 
 /** The staff's shortcuts and the open `sessions`. */
-export function StaffOverview({ unassignedCallCount, inboxCallCount, sessions }) {
+export function StaffOverview({ figures, sessions }) {
+  const { unassignedCallCount, inboxCallCount, syncErrorCount, awaitingExportCount } = figures;
   const navigation = useNavigation();
   const openNewSession = () => navigation.navigate('NewSession');
   return (
@@ -28,15 +31,19 @@ export function StaffOverview({ unassignedCallCount, inboxCallCount, sessions })
           label="In the inbox"
           onPress={() => navigation.navigate('ExtensionInbox')}
         />
+        <SyncErrorCard count={syncErrorCount} />
       </MetricRow>
-      {unassignedCallCount > 0 && (
+      {(unassignedCallCount > 0 || awaitingExportCount > 0) && (
         <ListGroup>
-          <ListRow
-            title={pluralize(unassignedCallCount, 'unassigned call')}
-            leading={<IconBox icon="file-tray" tone="warning" />}
-            trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
-            onPress={() => navigation.navigate('UnassignedCalls')}
-          />
+          {unassignedCallCount > 0 && (
+            <ListRow
+              title={pluralize(unassignedCallCount, 'unassigned call')}
+              leading={<IconBox icon="file-tray" tone="warning" />}
+              trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+              onPress={() => navigation.navigate('UnassignedCalls')}
+            />
+          )}
+          {awaitingExportCount > 0 && <AwaitingExportRow count={awaitingExportCount} />}
         </ListGroup>
       )}
       <SectionHeading title="Sessions" action={{ label: 'New session', onPress: openNewSession }} />
