@@ -14,7 +14,7 @@ export function useAttemptSync() {
   const handleAttempt = useEffectEvent(() => {
     const { activeCall } = controller.store.getState();
     if (!attempt || attempt.id !== activeCall?.attemptId) return;
-    if (!attempt.outcome) return controller.applyAttempt(attempt);
+    if (!attempt.outcome || attempt.voicemailDrop?.isDetached) return controller.applyAttempt(attempt);
 
     const { firstName } = activeCall.call.contact;
     controller.closeAttempt(attempt.id, { isCallCompleted: true });

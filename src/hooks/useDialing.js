@@ -45,6 +45,11 @@ export function useDialing(sessionId) {
     }
   }
 
+  /** The server refuses a drop outside calling hours, so there is nothing to confirm. */
+  function dialWithDrop(call, phone, voicemailId) {
+    return controller.dial({ call, phone, channel, sessionId, voicemailId });
+  }
+
   /** Ends the user's live attempt on another phone. */
   async function endOtherCall(attemptId) {
     try {
@@ -65,5 +70,5 @@ export function useDialing(sessionId) {
   }
 
   const logCall = (call, phone) => controller.logCall({ call, e164: phone.e164, sessionId });
-  return { dial, logCall, discardCall, endOtherCall };
+  return { dial, dialWithDrop, logCall, discardCall, endOtherCall };
 }

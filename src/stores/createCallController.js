@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { dialCall, hangUpAttempt, sendDigits, setCallerMuted } from '../api/services/attemptsApi';
 import { acknowledgeDisclosure, removeListener } from '../api/services/conferencesApi';
+import { cancelVoicemailDrop, detachCaller, requestVoicemailDrop } from '../api/services/voicemailsApi';
 import {
   createActiveCall,
   getActiveCallDraftKey,
@@ -91,6 +92,13 @@ export function createCallController({ adapters, campaignId, workspace }) {
     setDraft(draftStore, getResultDraftKey(attemptId), undefined);
   }
 
+  /** Closes the attempt. With `isCallCompleted`, its call is not offered again in the current pass. */
+  function closeAttempt(attemptId, { isCallCompleted }) {
+    if (!isCurrent(attemptId)) return;
+    const { activeCall, completedCallIds } = store.getState();
+    closeCall(isCallCompleted ? { completedCallIds: [...completedCallIds, activeCall.call.id] } : {});
+  }
+
   function refuseCall({ code, details }) {
     closeCall({ refusal: { callId: getActiveCall().call.id, code, details } });
   }
@@ -111,13 +119,19 @@ export function createCallController({ adapters, campaignId, workspace }) {
 
   /** The previous attempt is still live on the server if its hang-up was lost and its result is not sent yet. */
   async function requestDial(callId, input) {
+    const sendDial = input.voicemailId ? requestVoicemailDrop : dialCall;
     try {
-      return await dialCall(callId, input);
+      return await sendDial(callId, input);
     } catch (error) {
       if (error.code !== 'caller_busy' || !closedAttemptIds.has(error.details.attemptId)) throw error;
       await hangUpAttempt(error.details.attemptId);
-      return dialCall(callId, input);
+      return sendDial(callId, input);
     }
+  }
+
+  function handleAudioLoss() {
+    // Detaching ends the caller's audio, and the contact's leg must stay up.
+    if (!getActiveCall()?.isDetaching) hangUp({ isAudioLost: true });
   }
 
   async function connectCaller({ attemptId, channel }, phone, audio) {
@@ -125,7 +139,7 @@ export function createCallController({ adapters, campaignId, workspace }) {
     if (channel === 'phone') return;
     try {
       if (channel === 'device') await adapters.phoneDialer.openDialer(phone);
-      else await audioStore.getState().connect(audio, () => hangUp({ isAudioLost: true }));
+      else await audioStore.getState().connect(audio, handleAudioLoss);
       if (!isLive(getActiveCall())) audioStore.getState().disconnect();
     } catch {
       if (isCurrentAndLive(attemptId)) failCall(channel === 'device' ? 'dialer_failed' : 'audio_failed');
@@ -134,15 +148,27 @@ export function createCallController({ adapters, campaignId, workspace }) {
 
   function applyAttempt(attempt) {
     if (!isCurrent(attempt.id)) return;
+    if (attempt.voicemailDrop?.isDetached) {
+      closeAttempt(attempt.id, { isCallCompleted: true });
+      return;
+    }
     mergeIfCurrent(attempt);
     if (getActiveCall().isHangUpRequested && !attempt.endedAt) sendHangUp(attempt.id);
   }
 
   /**
    * Has no effect while there is an active call. Resolves to the refusal, if the dial was not allowed.
-   * The shared notes start as `initialNotes`.
+   * The shared notes start as `initialNotes`. With `voicemailId`, that recording's drop is requested.
    */
-  async function dial({ call, phone, channel, sessionId, isOutsideHoursConfirmed, initialNotes }) {
+  async function dial({
+    call,
+    phone,
+    channel,
+    sessionId,
+    isOutsideHoursConfirmed,
+    initialNotes,
+    voicemailId,
+  }) {
     if (getActiveCall()) return null;
     const activeCall = createActiveCall({ call, e164: phone.e164, channel, sessionId });
     const { attemptId, e164 } = activeCall;
@@ -159,7 +185,7 @@ export function createCallController({ adapters, campaignId, workspace }) {
     // The permission prompt can stay open for any time.
     updateActiveCall({ startedAt: new Date().toISOString() });
     try {
-      const input = { attemptId, e164, channel, isOutsideHoursConfirmed };
+      const input = { attemptId, e164, channel, isOutsideHoursConfirmed, voicemailId };
       const { attempt, audio } = await requestDial(call.id, input);
       if (!isCurrent(attemptId)) sendHangUp(attemptId);
       applyAttempt(attempt);
@@ -171,6 +197,22 @@ export function createCallController({ adapters, campaignId, workspace }) {
       else failCall(error.code);
     }
     return store.getState().refusal;
+  }
+
+  async function requestDrop(voicemailId) {
+    const { attemptId, call } = getActiveCall();
+    applyAttempt((await requestVoicemailDrop(call.id, { attemptId, voicemailId })).attempt);
+  }
+
+  /** Leaves the call to its voicemail drop and closes it. The server saves its result. */
+  async function detach() {
+    const { attemptId } = getActiveCall();
+    updateActiveCall({ isDetaching: true });
+    try {
+      applyAttempt(await detachCaller(attemptId));
+    } finally {
+      if (isCurrent(attemptId)) updateActiveCall({ isDetaching: false });
+    }
   }
 
   /** Sends `digit` after the earlier ones, and adds it to `sentDigits`. Rejects with a `RequestError`. */
@@ -190,6 +232,7 @@ export function createCallController({ adapters, campaignId, workspace }) {
     dial,
     hangUp,
     applyAttempt,
+    closeAttempt,
     isAttemptClosed: (attemptId) => closedAttemptIds.has(attemptId),
     clearRefusal: () => store.setState({ refusal: null }),
     markResumeChecked: () => store.setState({ canResume: false }),
@@ -197,7 +240,10 @@ export function createCallController({ adapters, campaignId, workspace }) {
     /** Opens the result of a failed call. */
     acknowledgeFailure: () => updateActiveCall({ phase: 'ended' }),
 
-    // These three reject with a `RequestError`.
+    // These reject with a `RequestError`.
+    requestDrop,
+    detach,
+    cancelDrop: () => cancelVoicemailDrop(getActiveCall().attemptId).then(applyAttempt),
     setCallerMuted: (isMuted) => setCallerMuted(getActiveCall().attemptId, isMuted).then(applyAttempt),
     removeListener: (userId) => removeListener(getActiveCall().attemptId, userId).then(applyAttempt),
     acknowledgeDisclosure: (listenerIds) =>
@@ -228,13 +274,6 @@ export function createCallController({ adapters, campaignId, workspace }) {
       const phase = channel === 'phone' ? attempt.state : 'ended';
       openCall(mergeAttempt({ ...activeCall, attemptId, startedAt, phase }, attempt));
       sharedNotes.applyAttempt(attempt);
-    },
-
-    /** Closes the attempt. With `isCallCompleted`, its call is not offered again in the current pass. */
-    closeAttempt(attemptId, { isCallCompleted }) {
-      if (!isCurrent(attemptId)) return;
-      const { activeCall, completedCallIds } = store.getState();
-      closeCall(isCallCompleted ? { completedCallIds: [...completedCallIds, activeCall.call.id] } : {});
     },
   };
 }

@@ -96,7 +96,7 @@ export function createListenController({ adapters, userId, workspace: { liveChan
   function applyAttempt(attempt) {
     if (getListening()?.attemptId !== attempt.id) return;
     storeAttempt(attempt);
-    if (attempt.endedAt) {
+    if (attempt.endedAt || attempt.voicemailDrop?.isDetached) {
       disconnectAudio();
       updateListening({ status: 'call_ended' });
     } else if (getListening().status === 'joined' && !hasUser(attempt)) {

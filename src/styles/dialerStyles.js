@@ -28,10 +28,12 @@ export const useDialerStyles = createThemedStyles(({ colors }) => ({
 
   followRow: { marginTop: -SPACING.sm },
   controls: { flexDirection: 'row', justifyContent: 'space-evenly' },
-  control: { minWidth: 68, alignItems: 'center', gap: SPACING.xs + 2 },
+  control: { flex: 1, maxWidth: 88, alignItems: 'center', gap: SPACING.xs + 2 },
   controlCircle: {
-    width: CONTROL_SIZE,
-    height: CONTROL_SIZE,
+    // Five controls must fit a screen that is 320 points wide.
+    width: '90%',
+    maxWidth: CONTROL_SIZE,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CONTROL_SIZE / 2,

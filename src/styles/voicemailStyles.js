@@ -32,5 +32,5 @@ export const useVoicemailStyles = createThemedStyles(({ colors }) => ({
 
   checkboxRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: SPACING.md },
   section: { gap: SPACING.md },
-  dropButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  dropButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 }));

@@ -35,7 +35,9 @@ export function getDialerParams({ sessionId, call }) {
 }
 
 /** The audio also ends with every normal call. It was lost if the server then knows of no other cause. */
-export function isDropped({ endReason, isAudioLost }, isOnline) {
+export function isDropped({ endReason, isAudioLost, voicemailDrop }, isOnline) {
+  // After a voicemail, the server hangs up for the caller.
+  if (voicemailDrop?.state === 'played') return false;
   if (endReason === 'dropped') return true;
   return isAudioLost && (endReason === null ? !isOnline : endReason === 'caller_hangup');
 }
@@ -61,6 +63,9 @@ export function createActiveCall({ call, e164, channel, sessionId = null }) {
     durationSec: null,
     endReason: null,
     errorCode: null,
+    voicemailId: null,
+    voicemailDrop: null,
+    isDetaching: false,
   };
 }
 
@@ -68,6 +73,8 @@ export function createActiveCall({ call, e164, channel, sessionId = null }) {
 export function mergeAttempt(activeCall, attempt) {
   // The timer runs on the device's clock, which can differ from the server's.
   const clockOffsetMs = Date.parse(activeCall.startedAt) - Date.parse(attempt.startedAt);
+  const toDeviceTime = (time) => time && new Date(Date.parse(time) + clockOffsetMs).toISOString();
+  const { voicemailId, voicemailDrop } = attempt;
   const isDurationMeasured = isServerChannel(attempt.channel) && attempt.connectedAt && attempt.endedAt;
   // Audio cannot join a call that has already ended, and then the server knows the real cause.
   const isFailureExplained = activeCall.phase === 'failed' && UNANSWERED_REASONS.includes(attempt.endReason);
@@ -79,17 +86,28 @@ export function mergeAttempt(activeCall, attempt) {
     isMachineDetected: attempt.isMachineDetected,
     isCallerMuted: attempt.isCallerMuted,
     listeners: attempt.listeners,
-    connectedAt:
-      attempt.connectedAt && new Date(Date.parse(attempt.connectedAt) + clockOffsetMs).toISOString(),
+    connectedAt: toDeviceTime(attempt.connectedAt),
+    voicemailId,
+    voicemailDrop: voicemailDrop && {
+      ...voicemailDrop,
+      playbackStartedAt: toDeviceTime(voicemailDrop.playbackStartedAt),
+    },
     durationSec: activeCall.durationSec ?? (isDurationMeasured ? attempt.durationSec : null),
     endReason: attempt.endReason,
   };
 }
 
 /** Returns the outcome that is evident from how the call went, or null. */
-export function suggestOutcome({ channel, connectedAt, endReason, errorCode, isMachineDetected }) {
+export function suggestOutcome({
+  channel,
+  connectedAt,
+  endReason,
+  errorCode,
+  isMachineDetected,
+  voicemailDrop,
+}) {
   if (endReason === 'invalid_number') return 'wrong_number';
-  if (isMachineDetected) return 'voicemail';
+  if (isMachineDetected) return voicemailDrop?.reason === 'call_ended' ? 'no_answer' : 'voicemail';
   const hasFailed = Boolean(errorCode) || endReason === 'error' || endReason === 'dropped';
   return isServerChannel(channel) && !connectedAt && !hasFailed ? 'no_answer' : null;
 }

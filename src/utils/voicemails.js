@@ -6,7 +6,6 @@ const HOURS_RULE = 'Voicemails can go out between 8\u00a0AM and 9\u00a0PM.';
 
 /** The words for each `voicemailDrop.reason` and error code of a drop, given the contact's first name. */
 const REFUSAL_MESSAGES = {
-  do_not_call: (name) => `${name} is on the do-not-call list.`,
   voicemail_missing: () => 'That recording was deleted. Choose another one.',
   identification_unconfirmed: () =>
     'Confirm in Voicemails that this recording names the campaign first and gives a call-back number.',

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useCallState } from '../../contexts/CallControllerContext';
+import { useDropBlockedReason } from '../../hooks/useDropBlockedReason';
 import { useTextingStatus } from '../../hooks/useTexts';
 import { useIsOnline } from '../../stores/connectionStore';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { FooterNote } from '../callList/FooterNote';
 import { Button } from '../common/Button';
 import { TextButton } from '../texts/TextButton';
+import { DropVoicemailButton } from '../voicemail/DropVoicemailButton';
 
 function getBlockedReason(contact, phone, isOnline, activeCall) {
   if (contact.doNotCall) return `${contact.firstName} is on the do-not-call list.`;
@@ -24,6 +26,7 @@ export function CallFooter({ call, phone }) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const activeCall = useCallState((state) => state.activeCall);
   const blockedReason = getBlockedReason(call.contact, phone, useIsOnline(), activeCall);
+  const dropBlockedReason = useDropBlockedReason(call.contact);
 
   function openDialer() {
     const { sessionId, id: callId, contactId } = call;
@@ -36,8 +39,14 @@ export function CallFooter({ call, phone }) {
   return (
     <>
       <FooterNote text={blockedReason ?? unavailableMessage} />
+      {!blockedReason && <FooterNote text={dropBlockedReason} />}
       <View style={styles.wrappingRow}>
         <TextButton call={call} phone={phone} style={styles.grow} />
+        <DropVoicemailButton
+          call={call}
+          phone={phone}
+          isDisabled={Boolean(blockedReason ?? dropBlockedReason)}
+        />
         <Button
           label="Call"
           icon="call"

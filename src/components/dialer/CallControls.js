@@ -63,8 +63,11 @@ function KeypadControl({ sentDigits, isDisabled }) {
   );
 }
 
-/** The controls of a call on the `app` or the `phone` channel. */
-export function CallControls({ activeCall: { channel, phase, isAccepted, isCallerMuted, sentDigits } }) {
+/** The controls of a call on the `app` or the `phone` channel. `children` are further controls, before End. */
+export function CallControls({
+  activeCall: { channel, phase, isAccepted, isCallerMuted, sentDigits },
+  children,
+}) {
   const styles = useDialerStyles();
   const { hangUp } = useCallController();
   const isOnline = useIsOnline();
@@ -76,6 +79,7 @@ export function CallControls({ activeCall: { channel, phase, isAccepted, isCalle
         <ServerMuteControl isMuted={isCallerMuted} isDisabled={!isOnline || !isAccepted} />
       )}
       <KeypadControl sentDigits={sentDigits} isDisabled={!isOnline || phase !== 'connected'} />
+      {children}
       <RoundControl label="End" aria-label="End call" isHangUp onPress={hangUp} />
     </View>
   );

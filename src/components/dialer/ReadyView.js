@@ -98,7 +98,9 @@ export function ReadyView({ call, title, initialE164, dialing, onSkip, onEndSess
           message={`${contact.firstName} is on the campaign's do-not-call list.`}
         />
       )}
-      {refusal && !isDoNotCall && <RefusalNotice refusal={refusal} onEndOtherCall={dialing.endOtherCall} />}
+      {refusal && !isDoNotCall && (
+        <RefusalNotice refusal={refusal} contact={call.contact} onEndOtherCall={dialing.endOtherCall} />
+      )}
       {channel === 'device' && !isDoNotCall && <OwnNumberNotice needsCallerId={needsCallerId} />}
       {channel === 'phone' && <LineNotice />}
       <CallBriefing call={call} />

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useCallController } from '../../contexts/CallControllerContext';
-import { describeError, describeWait } from '../../utils/errorMessages';
+import { describeWait } from '../../utils/errorMessages';
+import { describeDropRefusal } from '../../utils/voicemails';
 import { Notice } from '../common/Notice';
 
 /** Says why the last dial was not allowed, with the action that resolves it. */
-export function RefusalNotice({ refusal, onEndOtherCall }) {
+export function RefusalNotice({ refusal, contact, onEndOtherCall }) {
   const navigation = useNavigation();
   const { systemSettings } = useAdapters();
   const { clearRefusal } = useCallController();
@@ -34,7 +35,7 @@ export function RefusalNotice({ refusal, onEndOtherCall }) {
   const message =
     refusal.code === 'rate_limited'
       ? `You've reached the limit on calls for now. Try again in ${describeWait(refusal.details.retryAfterSec)}.`
-      : describeError(refusal);
+      : describeDropRefusal(refusal, contact);
   return (
     <Notice tone="danger" title="Can't call right now" message={message} action={actions[refusal.code]} />
   );

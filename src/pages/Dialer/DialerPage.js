@@ -16,8 +16,9 @@ import { getDialerParams } from '../../utils/activeCall';
 import { formatCount } from '../../utils/numbers';
 
 /**
- * Route parameters: `{ sessionId?, callId?, contactId?, e164?, isDialRequested? }`. Opens on `callId`, or on the
- * session's first callable call. After the last result it shows the session's summary, or goes back.
+ * Route parameters: `{ sessionId?, callId?, contactId?, e164?, isDialRequested?, voicemailId? }`. Opens on `callId`,
+ * or on the session's first callable call. With `voicemailId`, the requested dial also requests that drop.
+ * After the last result it shows the session's summary, or goes back.
  * While the user has an active call, it opens on that call whatever the parameters.
  */
 export function DialerPage({ navigation, route }) {
@@ -38,7 +39,7 @@ export function DialerPage({ navigation, route }) {
   const isRequested = !params.callId || Boolean(activeCall && activeCall.call.id !== params.callId);
   const isSessionStarting = useSessionStart(sessionId, { isRequested, hasCall: Boolean(call) });
   usePassEnd(pass, isSessionStarting, () => (sessionId ? showSummary() : navigation.goBack()));
-  useRequestedDial(params, call, dial);
+  useRequestedDial(params, call, params.voicemailId ? dialWithDrop : dial);
   useEffect(() => clearRefusal, [clearRefusal]);
 
   function discardCall(e164) {
@@ -50,6 +51,11 @@ export function DialerPage({ navigation, route }) {
     // If the dial is refused, the call stays on screen with this number and the reason.
     keepCall(dialedCall, phone.e164);
     return dialing.dial(dialedCall, phone, initialNotes);
+  }
+
+  function dialWithDrop(dialedCall, phone) {
+    keepCall(dialedCall, phone.e164);
+    return dialing.dialWithDrop(dialedCall, phone, params.voicemailId);
   }
 
   function renderStep() {
