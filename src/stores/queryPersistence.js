@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { applyListPatch, createListPatch, indexListItems } from './listPatch';
 
 const CACHE_VERSION = 1;
 const KEY_PREFIX = 'cache:';
+const PATCH_KEY_SUFFIX = 'patch';
 const FLUSH_DELAY_MS = 500;
 /** Android's AsyncStorage cannot read a value above 2 MB, which is 3 bytes for each of these characters. */
 const CHUNK_LENGTH = 500_000;
@@ -44,23 +47,31 @@ function splitIntoChunks(text) {
 
 /**
  * Persists each query that has `meta.isPersisted` under its own keys, `cache:<user>:<query hash>:<chunk index>`.
+ * A small change to a long list is stored as a patch to that snapshot, so saving a result does not rewrite the list.
  * The cache is disposable: an entry that cannot be written or read is fetched again.
  */
 export function createQueryPersistence({ queryClient, userId, isSignedIn }) {
   const userPrefix = `${KEY_PREFIX}${userId}:`;
-  const storedLengths = new Map();
+  const snapshots = new Map();
   const changedQueries = new Map();
   let flushTimer = null;
 
   async function restoreQuery(queryHash, keys) {
+    const prefix = `${userPrefix}${queryHash}:`;
+    const chunkKeys = keys.filter((key) => !key.endsWith(PATCH_KEY_SUFFIX));
     const chunks = await Promise.all(
-      keys.map((key, index) => AsyncStorage.getItem(`${userPrefix}${queryHash}:${index}`)),
+      chunkKeys.map((key, index) => AsyncStorage.getItem(`${prefix}${index}`)),
     );
     const text = chunks.join('');
-    const { version, queryKey, data, updatedAt } = JSON.parse(text);
+    const { version, id, queryKey, data, updatedAt } = JSON.parse(text);
     if (version !== CACHE_VERSION) throw new RangeError(`cache version ${version} is not ${CACHE_VERSION}`);
-    queryClient.setQueryData(queryKey, data, { updatedAt });
-    storedLengths.set(queryHash, text.length);
+    const change = JSON.parse(await AsyncStorage.getItem(`${prefix}${PATCH_KEY_SUFFIX}`));
+    queryClient.setQueryData(
+      queryKey,
+      change?.snapshotId === id ? applyListPatch(data, change.patch) : data,
+      { updatedAt },
+    );
+    snapshots.set(queryHash, { id, length: text.length, indexByItem: indexListItems(data) });
   }
 
   async function restoreQueries() {
@@ -75,24 +86,33 @@ export function createQueryPersistence({ queryClient, userId, isSignedIn }) {
     await queryClient.invalidateQueries({ refetchType: 'none' });
   }
 
-  /** Writes `query`, or deletes its entry if it is null or does not fit. */
-  async function writeQuery(queryHash, query) {
+  /** Writes `query` whole, or deletes its entry if it is null or does not fit. */
+  async function writeSnapshot(queryHash, query) {
+    const id = randomUUID();
     const { data, dataUpdatedAt: updatedAt } = query?.state ?? {};
     const text = query
-      ? JSON.stringify({ version: CACHE_VERSION, queryKey: query.queryKey, data, updatedAt })
+      ? JSON.stringify({ version: CACHE_VERSION, id, queryKey: query.queryKey, data, updatedAt })
       : '';
-    storedLengths.delete(queryHash);
-    const cacheLength = [...storedLengths.values()].reduce((sum, length) => sum + length, text.length);
+    snapshots.delete(queryHash);
+    const cacheLength = [...snapshots.values()].reduce((sum, { length }) => sum + length, text.length);
     const chunks = cacheLength > MAX_CACHE_LENGTH ? [] : splitIntoChunks(text);
 
     const prefix = `${userPrefix}${queryHash}:`;
+    const chunkKeys = chunks.map((chunk, index) => `${prefix}${index}`);
     if (chunks.length > 0) {
-      await AsyncStorage.multiSet(chunks.map((chunk, index) => [`${prefix}${index}`, chunk]));
-      storedLengths.set(queryHash, text.length);
+      await AsyncStorage.multiSet(chunks.map((chunk, index) => [chunkKeys[index], chunk]));
+      snapshots.set(queryHash, { id, length: text.length, indexByItem: indexListItems(data) });
     }
-    await removeKeys(
-      (await listKeys(prefix)).filter((key) => Number(key.slice(prefix.length)) >= chunks.length),
-    );
+    await removeKeys((await listKeys(prefix)).filter((key) => !chunkKeys.includes(key)));
+  }
+
+  async function writeQuery(queryHash, query) {
+    const { id: snapshotId, indexByItem } = snapshots.get(queryHash) ?? {};
+    const patch = query && indexByItem && createListPatch(query.state.data, indexByItem);
+    const prefix = `${userPrefix}${queryHash}:`;
+    // The write queue deletes the cache when storage is full, which leaves no snapshot to patch.
+    if (!patch || (await listKeys(prefix)).length === 0) return writeSnapshot(queryHash, query);
+    return AsyncStorage.setItem(`${prefix}${PATCH_KEY_SUFFIX}`, JSON.stringify({ snapshotId, patch }));
   }
 
   function flush() {
@@ -102,14 +122,14 @@ export function createQueryPersistence({ queryClient, userId, isSignedIn }) {
       for (const [queryHash, query] of changedQueries) {
         changedQueries.delete(queryHash);
         if (!isSignedIn()) continue;
-        await writeQuery(queryHash, query).catch(() => writeQuery(queryHash, null));
+        await writeQuery(queryHash, query).catch(() => writeSnapshot(queryHash, null));
       }
     }).catch(() => {});
   }
 
   function handleCacheEvent({ type, action, query }) {
     const isUpdated = type === 'updated' && action.type === 'success' && query.meta?.isPersisted;
-    const isRemoved = type === 'removed' && storedLengths.has(query.queryHash);
+    const isRemoved = type === 'removed' && snapshots.has(query.queryHash);
     if (!isUpdated && !isRemoved) return;
     changedQueries.set(query.queryHash, isRemoved ? null : query);
     flushTimer ??= setTimeout(flush, FLUSH_DELAY_MS);

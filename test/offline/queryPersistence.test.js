@@ -67,3 +67,39 @@ it('deletes an entry that cannot be parsed', async () => {
   expect(await readAfterRestart()).toBeUndefined();
   expect(await AsyncStorage.getItem(cacheKey)).toBeNull();
 });
+
+describe('a long list', () => {
+  const ITEMS = Array.from({ length: 500 }, (unused, id) => ({ id, name: 'Miriam Okafor' }));
+  const LIST_OPTIONS = { ...PERSISTED_QUERY_OPTIONS, structuralSharing: false };
+  const CHANGED_ITEMS = [...ITEMS.slice(2), { id: 0, name: 'Mimi Okafor' }];
+
+  async function updateList({ queryClient, queryPersistence }, items) {
+    queryClient.setQueryData(QUERY_KEY, items);
+    await queryPersistence.flush();
+  }
+
+  it('is not rewritten for a small change', async () => {
+    const workspace = await cacheQuery(ITEMS, LIST_OPTIONS);
+    AsyncStorage.multiSet.mockClear();
+
+    await updateList(workspace, CHANGED_ITEMS);
+
+    expect(JSON.stringify(AsyncStorage.multiSet.mock.calls)).not.toContain('Miriam');
+  });
+
+  it('is restored with its edited, moved and removed items', async () => {
+    await updateList(await cacheQuery(ITEMS, LIST_OPTIONS), CHANGED_ITEMS);
+
+    expect(await readAfterRestart()).toEqual(CHANGED_ITEMS);
+  });
+
+  it('is restored after a small change and then a full replacement', async () => {
+    const workspace = await cacheQuery(ITEMS, LIST_OPTIONS);
+    const replacedItems = ITEMS.map(({ id }) => ({ id, name: 'Daniel Brandt' }));
+
+    await updateList(workspace, CHANGED_ITEMS);
+    await updateList(workspace, replacedItems);
+
+    expect(await readAfterRestart()).toEqual(replacedItems);
+  });
+});
