@@ -19,6 +19,8 @@ const REFUSAL_MESSAGES = {
   call_ended: () => 'The call ended before the message was left.',
 };
 
+const preventWrapping = (text) => text.replaceAll(' ', '\u00a0').replaceAll('-', '\u2011');
+
 /** Returns "00:12". */
 export const formatAudioTime = (secondCount) => formatTimer(0, secondCount * 1000);
 
@@ -50,7 +52,9 @@ export function describeSavedDrop({ contactName, outcome, reason }) {
 /** Returns a message that names the campaign first and gives its number. A recording has no `firstName`. */
 export function buildScript(campaign, { speakerName, firstName }) {
   const { name, callerIdE164, country } = campaign;
-  const number = callerIdE164 ? formatPhone({ e164: callerIdE164 }, country) : '[your number]';
+  const number = callerIdE164
+    ? preventWrapping(formatPhone({ e164: callerIdE164 }, country))
+    : '[your number]';
   return (
     `Hi${firstName ? ` ${firstName}` : ''}, this is ${speakerName} with ${name}. I'm sorry I missed you. ` +
     `I'd love to tell you where the race stands and hear what's on your mind. Please call me back at ${number}. Thank you!`

@@ -33,7 +33,7 @@ export function RoundControl({ label, icon, isOn, isHangUp, isDisabled, onPress,
           style={isHangUp && styles.endIcon}
         />
       </View>
-      <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="secondary" maxFontSizeMultiplier={1.3} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
     </Touchable>
