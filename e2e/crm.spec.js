@@ -44,7 +44,7 @@ test('acceptance 6: a saved pledge becomes a job that reaches done and is visibl
   const principalPage = await savePledge(browser, principal);
 
   await expect(getText(page, /^Synced$/)).toBeVisible();
-  await expect(getText(page, 'Pledged $1,000 · NGP 8')).toBeVisible();
+  await expect(getText(page, 'NGP 8 · Pledged $1,000')).toBeVisible();
   expect(await fetchCrmPeople('ngp8', apiKey)).toMatchObject([PLEDGED_PERSON]);
   await principalPage.close();
 });
@@ -79,7 +79,7 @@ test('a Campaign Deputy result is finished by its export', async ({ page }) => {
   await getButton(page, /^1 update to export/).click();
 
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Export for Campaign Deputy').click();
+  await getButton(page, 'Export file for Campaign Deputy').click();
   const text = await readFile(await (await downloadEvent).path(), 'utf8');
   await getButton(page, 'I have it').click();
 

@@ -67,8 +67,8 @@ test('retries, an export and a revoked key', async ({ page }) => {
   await uploadPledge(staff, calls[0]);
   await openApp(page, staff);
   await openSidebarItem(page, /^Integrations/);
-  await captureWithText(page, 'Export for Campaign Deputy', 'export');
-  await getButton(page, 'Export for Campaign Deputy').click();
+  await captureWithText(page, 'Export file', 'export');
+  await getButton(page, 'Export file for Campaign Deputy').click();
   await captureWithText(page, 'Do you have the file?', 'export-confirm');
   await getButton(page, 'Not yet').click();
   await captureWithText(page, /^Retry$/, 'retrying');

@@ -41,7 +41,15 @@ export const useLayoutStyles = createThemedStyles(({ colors, gradientShadow }) =
   gradientCardShadow: { borderRadius: RADIUS.gradientCard, boxShadow: gradientShadow },
   gradientCard: { borderRadius: RADIUS.gradientCard, padding: SPACING.xl, gap: SPACING.sm },
   metricRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  metricCard: { flexGrow: 1, flexBasis: 'auto', minWidth: '30%', padding: SPACING.md, gap: 2 },
+  // The narrower right padding keeps three cards on a line at 320 points.
+  metricCard: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: '30%',
+    padding: SPACING.md,
+    paddingRight: SPACING.xs,
+    gap: 2,
+  },
   metricValue: { marginTop: SPACING.sm },
   sectionHeading: {
     minHeight: MIN_TOUCH_SIZE,

@@ -156,7 +156,7 @@ describe('the export', () => {
 
   it('is confirmed once the user has the file', async () => {
     const { api, user, adapters } = await openExport();
-    await press(user, 'Export for NGP 7');
+    await press(user, 'Export file for NGP 7');
     await press(user, 'I have it');
 
     expect(await screen.findByText('1 update exported')).toBeOnTheScreen();
@@ -166,7 +166,7 @@ describe('the export', () => {
 
   it('is not confirmed if the user closed the share sheet', async () => {
     const { api, user } = await openExport();
-    await press(user, 'Export for NGP 7');
+    await press(user, 'Export file for NGP 7');
     await press(user, 'Not yet');
     await advanceTime(100);
 
@@ -176,7 +176,7 @@ describe('the export', () => {
   it('is not confirmed if sharing fails', async () => {
     const { api, user, adapters } = await openExport();
     adapters.fileSharer.shareCsv.mockRejectedValue(new Error('no space left'));
-    await press(user, 'Export for NGP 7');
+    await press(user, 'Export file for NGP 7');
 
     expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
     expect(api.getRequests('confirmCrmExport')).toEqual([]);

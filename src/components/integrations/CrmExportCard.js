@@ -24,7 +24,8 @@ export function CrmExportCard({ integration: { system, awaitingExportCount } }) 
         </View>
       </View>
       <Button
-        label={`Export for ${name}`}
+        label="Export file"
+        aria-label={`Export file for ${name}`}
         icon="share-outline"
         variant="secondary"
         isLoading={isExporting}

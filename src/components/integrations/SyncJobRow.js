@@ -54,7 +54,7 @@ export function SyncJobRow({ job }) {
             {job.contactName}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
-            {describeJobContent(job)} · {CRM_DISPLAY[job.target].name}
+            {CRM_DISPLAY[job.target].name} · {describeJobContent(job)}
           </AppText>
           {job.state === 'done' && (
             <AppText variant="caption" color="textSecondary">
