@@ -36,9 +36,18 @@ async function lockIntegration(transaction, integrationId, strength) {
   return integration;
 }
 
-/** Leases the first unfinished job of the contact if it is due. A failed job holds back the later ones. */
-async function leaseFirstJob(transaction, { integrationId, contactId }, now) {
-  const [job] = await transaction
+/** A contact's jobs run one at a time, in order, except that an opt-out does not wait for an earlier job. */
+function selectNextJob(unfinishedJobs) {
+  return (
+    unfinishedJobs.find(({ state }) => state === 'sending') ??
+    unfinishedJobs.find(({ kind, state }) => kind === 'do_not_call' && state === 'queued') ??
+    unfinishedJobs[0]
+  );
+}
+
+/** Leases the next job of the contact if it is due. A failed job holds back the later results. */
+async function leaseNextJob(transaction, { integrationId, contactId }, now) {
+  const unfinishedJobs = await transaction
     .select()
     .from(syncJobs)
     .where(
@@ -49,8 +58,8 @@ async function leaseFirstJob(transaction, { integrationId, contactId }, now) {
       ),
     )
     .orderBy(syncJobs.position)
-    .limit(1)
     .for('no key update');
+  const job = selectNextJob(unfinishedJobs);
   if (!job || job.state === 'error') return undefined;
   if (job.nextRunAt > now) {
     await scheduleQueue(transaction, job, now);
@@ -69,7 +78,7 @@ export function claimJob({ database, adapters }, queue) {
     const integration = await lockIntegration(transaction, queue.integrationId, 'share');
     if (!integration) return {};
     if (integration.status === 'invalid') await failQueuedJobs(transaction, integration.id);
-    return { integration, job: await leaseFirstJob(transaction, queue, adapters.clock.now()) };
+    return { integration, job: await leaseNextJob(transaction, queue, adapters.clock.now()) };
   });
 }
 

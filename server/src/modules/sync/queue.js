@@ -19,7 +19,7 @@ const LIST_JOBS = `
     job.result->>'outcome' as outcome, (job.result->>'pledgeCents')::int as "pledgeCents", job.state, job.tries,
     job.last_error as "lastError", job.error_detail as "errorDetail",
     case when job.state = 'queued' then job.next_run_at end as "nextRunAt",
-    job.state = 'queued' and exists(
+    job.state = 'queued' and job.kind <> 'do_not_call' and exists(
       select from sync_jobs where contact_id = job.contact_id and integration_id = job.integration_id
         and position < job.position and last_error is not null and state in ('queued', 'error')) as "isBlocked",
     job.created_at as "createdAt", job.finished_at as "finishedAt"
