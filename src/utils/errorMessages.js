@@ -24,6 +24,7 @@ const ERROR_MESSAGES = {
   caller_busy: "You're still on another call. End it first.",
   contact_busy: 'Someone else on your team is on a call with this person.',
   principal_busy: "Someone else is making this principal's calls right now. Try again when their call ends.",
+  number_obsolete: 'This number was removed from the donor or marked wrong. Text one of their other numbers.',
   destination_not_allowed:
     "The campaign's line can't call this number. It may be a premium number, or in a country that isn't turned on.",
   phone_unverified: 'Verify your own number to use Ring my phone.',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { campaigns } from '../../src/db/schema/campaigns.js';
-import { createCall, createOtherPrincipal, generatePhoneNumber } from '../support/factories.js';
+import { createCall, createOtherPrincipal, createTeam, generatePhoneNumber } from '../support/factories.js';
 import { getCall } from '../support/requests.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createConversation } from './textHelpers.js';
@@ -110,6 +110,45 @@ describe('opting out', () => {
     await conversation.reply('STOP');
     expect(await isDoNotCall(conversation)).toBe(true);
   });
+
+  it('applies a STOP to the campaign that has taken over the caller ID', async () => {
+    const { campaign, e164, sendText, reply } = await createConversation(server);
+    await sendText();
+    await server.database
+      .update(campaigns)
+      .set({ callerIdE164: generatePhoneNumber() })
+      .where(eq(campaigns.id, campaign.id));
+    const { staff } = await createTeam(server, { callerIdE164: campaign.callerIdE164 });
+    const call = await createCall(staff, { contact: { phones: [{ e164 }] } });
+    await reply('STOP');
+    expect(await isDoNotCall({ staff, call })).toBe(true);
+  });
+
+  it('keeps a STOP that preceded the contact when its number is replaced', async () => {
+    const { reply, staff } = await createConversation(server);
+    const from = generatePhoneNumber();
+    await reply('STOP', { from });
+    const call = await createCall(staff, { contact: { phones: [{ e164: from }] } });
+    await staff.patch(`/contacts/${call.contactId}`, { phones: [{ e164: generatePhoneNumber() }] });
+    expect(await isDoNotCall({ staff, call })).toBe(true);
+  });
+
+  it.each([
+    ['the former number', false],
+    ['the current number', true],
+  ])(
+    'after a STOP from a former number, a START from %s gives doNotCall %s',
+    async (sender, expectedValue) => {
+      const conversation = await createConversation(server);
+      const { staff, call, e164, reply, sendText } = conversation;
+      const numbers = { 'the former number': e164, 'the current number': generatePhoneNumber() };
+      await sendText();
+      await staff.patch(`/contacts/${call.contactId}`, { phones: [{ e164: numbers['the current number'] }] });
+      await reply('STOP');
+      await reply('START', { from: numbers[sender] });
+      expect(await isDoNotCall(conversation)).toBe(expectedValue);
+    },
+  );
 
   it('lifts a STOP on START', async () => {
     const conversation = await createConversation(server);

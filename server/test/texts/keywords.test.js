@@ -22,6 +22,16 @@ it.each([
   'Don’t text me again',
   'Wrong number. Stop.',
   'do not contact me',
+  'STOP, wrong number',
+  'Not interested - stop',
+  'stop wrong number',
+  'Stop these texts',
+  'stop sending messages',
+  'Stop texting and calling me',
+  "I'd like to unsubscribe",
+  'Opt out. I moved away',
+  'STOP2END',
+  'Remove',
 ])('opts out on %j', (body) => {
   expect(detectKeyword(body)).toBe('stop');
 });
@@ -36,6 +46,11 @@ it.each([
   "Don't take me off your list",
   'When does the quarter end',
   'I can start Monday',
+  "Don't call, text me",
+  "Don't stop the texts",
+  'Sure, stop by at noon',
+  'Will you stop the calls from scammers?',
+  'I want to opt out of the dinner',
   '',
 ])('finds no keyword in %j', (body) => {
   expect(detectKeyword(body)).toBeNull();

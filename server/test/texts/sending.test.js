@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { campaigns } from '../../src/db/schema/campaigns.js';
-import { saveResult } from '../support/factories.js';
+import { generatePhoneNumber, saveResult } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createConversation, MORNING_TIME, NIGHT_TIME, runJobsAfter } from './textHelpers.js';
 
@@ -107,6 +107,22 @@ describe('refusals', () => {
     );
   });
 
+  it('refuses a number that the contact no longer has', async () => {
+    const { staff, call, getThread } = await createConversation(server);
+    const thread = await getThread();
+    await staff.patch(`/contacts/${call.contactId}`, { phones: [{ e164: generatePhoneNumber() }] });
+    const { body } = await staff.post(`/threads/${thread.id}/texts`, { body: 'Hello' });
+    expect(body.error.code).toBe('number_obsolete');
+  });
+
+  it('allows an answer to a reply from a wrong number', async () => {
+    const { staff, call, reply, getThread } = await createConversation(server);
+    const thread = await getThread();
+    await reply('Who is this?');
+    await saveResult(staff, call, { outcome: 'wrong_number' });
+    expect((await staff.post(`/threads/${thread.id}/texts`, { body: 'Sorry' })).status).toBe(201);
+  });
+
   it('needs a confirmation outside calling hours', async () => {
     const { postText, sendText } = await createConversation(server);
     await server.clock.setTime(NIGHT_TIME);
@@ -135,6 +151,18 @@ describe('while the carrier link is down', () => {
     await runJobsAfter(server, MINUTE_MS);
     expect(listSubmissions()).toEqual([]);
     expect((await listTexts())[1]).toMatchObject({ status: 'failed', failureReason: 'opted_out' });
+  });
+
+  it('fails a queued text whose number has been flagged as wrong', async () => {
+    const { staff, call, sendText } = await createConversation(server);
+    const restoreLink = cutLink();
+    const { threadId } = await sendText();
+    await saveResult(staff, call, { outcome: 'wrong_number' });
+    restoreLink();
+    await runJobsAfter(server, MINUTE_MS);
+    expect((await staff.get(`/threads/${threadId}/texts`)).body.items).toMatchObject([
+      { status: 'failed', failureReason: 'rejected', providerId: null },
+    ]);
   });
 
   it.each([false, true])(

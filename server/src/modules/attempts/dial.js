@@ -10,10 +10,9 @@ import {
 } from '../../db/schema/attempts.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
-import { isDestinationAllowed } from '../../utils/destinations.js';
-import { isWithinCallingHours } from '../../utils/timeZones.js';
 import { lockCall } from '../calls/queries.js';
 import { refreshCallStatus } from '../calls/status.js';
+import { checkCallingHours, checkDestination } from '../contacts/callingRules.js';
 import { getContactTimeZones } from '../contacts/phoneTimeZones.js';
 import { IS_DO_NOT_CALL } from '../contacts/queries.js';
 import { findUserPhone } from '../lines/phone.js';
@@ -28,12 +27,6 @@ const LIVE_INDEXES = [LIVE_CALLER_INDEX, LIVE_CONTACT_INDEX, LIVE_PRINCIPAL_INDE
 
 function createAttemptIdError(attemptId) {
   return createFieldError('attemptId', 'invalid', `attemptId ${attemptId} is already in use`);
-}
-
-function checkDestination({ config }, e164) {
-  if (isDestinationAllowed(e164, config.callCountries)) return;
-  const message = `e164 must be a non-premium number in ${config.callCountries.join(', ')}`;
-  throw new ApiError(409, 'destination_not_allowed', message, { details: { e164 } });
 }
 
 /** Returns the `callerLine` of `placeCall` for the `phone` channel. */
@@ -71,17 +64,7 @@ async function checkCallingRules(transaction, { contact, phone, now, isOutsideHo
   );
   if (isDoNotCall) throw new ApiError(409, 'do_not_call', `contact ${contact.id} is do-not-call`);
 
-  const timeZones = await getContactTimeZones(contact, phone.e164);
-  if (!isOutsideHoursConfirmed && !isWithinCallingHours(now, timeZones)) {
-    throw new ApiError(
-      409,
-      'outside_calling_hours',
-      'isOutsideHoursConfirmed is required outside 08:00-21:00',
-      {
-        details: { timeZones },
-      },
-    );
-  }
+  checkCallingHours(now, await getContactTimeZones(contact, phone.e164), isOutsideHoursConfirmed);
 }
 
 /** Returns `{ call, phone, callerLine }`. `phone` is undefined if the attempt already exists. */

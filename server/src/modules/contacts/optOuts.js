@@ -30,6 +30,17 @@ export async function extendOptOuts(transaction, contactIds) {
   );
 }
 
+/** Copies the opt-outs of the numbers of `contact` to the contact, so that removing a number does not clear them. */
+export async function copyNumberOptOuts(transaction, { id, campaignId, phoneNumbers }) {
+  await queryRows(
+    transaction,
+    `insert into opt_outs (campaign_id, e164, source, contact_id)
+     select campaign_id, e164, source, $1 from opt_outs where campaign_id = $2 and e164 = any($3) and contact_id = $4
+     on conflict do nothing`,
+    [id, campaignId, phoneNumbers, NO_CONTACT_ID],
+  );
+}
+
 export async function addNumberOptOut(transaction, { campaignId, e164, source }) {
   await queryRows(
     transaction,
@@ -40,7 +51,13 @@ export async function addNumberOptOut(transaction, { campaignId, e164, source })
 
 /** Records a STOP from `e164`, for that number and for every number of `contactIds`. */
 export async function addStop(transaction, { campaignId, e164 }, contactIds) {
-  await addNumberOptOut(transaction, { campaignId, e164, source: 'stop' });
+  // `liftStop` finds a contact's sender by these rows, even if the contact no longer has `e164`.
+  await queryRows(
+    transaction,
+    `insert into opt_outs (campaign_id, e164, source, contact_id)
+     select $1, $2, 'stop', unnest($3::uuid[]) on conflict do nothing`,
+    [campaignId, e164, [NO_CONTACT_ID, ...contactIds]],
+  );
   await addOptOuts(transaction, contactIds, 'stop');
 }
 

@@ -8,6 +8,11 @@ export const IS_DO_NOT_CALL = `exists(
   select from unnest(contact.phone_numbers) number,
     lateral (select from opt_outs where campaign_id = contact.campaign_id and e164 = number limit 1) opt_out)`;
 
+/** Returns a condition that the SQL expression `e164` is a number of the contact that is not flagged as wrong. */
+export const matchUsableNumber = (e164) => `exists(
+  select from jsonb_array_elements(contact.phones) phone
+  where phone->>'e164' = ${e164} and phone->>'isWrongNumber' is distinct from 'true')`;
+
 export const IS_CONTACT_VISIBLE = `($1::uuid is null or exists(
   select from calls where contact_id = contact.id and principal_id = $1))`;
 

@@ -7,7 +7,8 @@ import { createPage, decodeCursor } from '../../http/pagination.js';
 import { IdSchema, NameSchema } from '../../http/schemas.js';
 import { requirePhone } from '../../utils/phoneNumbers.js';
 import { publishContactChange } from '../live/events.js';
-import { extendOptOuts } from './optOuts.js';
+import { getConsentColumns } from './callingRules.js';
+import { copyNumberOptOuts, extendOptOuts } from './optOuts.js';
 import { addPhoneTimeZones, CONTACT_COLUMNS, IS_CONTACT_VISIBLE, lockContact } from './queries.js';
 import { buildSearchQuery, getIndexedColumns } from './searchText.js';
 
@@ -94,8 +95,11 @@ export async function updateContact(context, contactId, patch) {
   const contact = await runTransaction(context.database, async (transaction) => {
     const storedContact = await lockContact(transaction, contactId);
     const changes = { ...patch };
-    if (patch.phones)
+    if (patch.phones) {
       changes.phones = normalizePhones(patch.phones, context.campaign.country, storedContact.phones);
+      Object.assign(changes, getConsentColumns(storedContact.phones, changes.phones));
+      await copyNumberOptOuts(transaction, storedContact);
+    }
     await transaction
       .update(contacts)
       .set({ ...changes, ...getIndexedColumns({ ...storedContact, ...changes }), updatedAt: sql`now()` })

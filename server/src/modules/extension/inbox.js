@@ -4,6 +4,7 @@ import { calls, IS_IN_INBOX } from '../../db/schema/calls.js';
 import { contacts } from '../../db/schema/contacts.js';
 import { pairedBrowsers } from '../../db/schema/extension.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
+import { getConsentColumns } from '../contacts/callingRules.js';
 import { lockContact } from '../contacts/queries.js';
 import { getIndexedColumns } from '../contacts/searchText.js';
 import { lockImports } from '../imports/queries.js';
@@ -29,13 +30,13 @@ async function readProfile(context, input) {
   return completeProfile(context, input);
 }
 
-/** Returns the `contact` that adding `profile` would store, its `storedId` if it exists, and its status. */
+/** Returns the `contact` that adding `profile` would store, the `storedContact` if there is one, and its status. */
 async function planContact(executor, campaignId, profile, { isLocking }) {
   const storedContact = await findProfileContact(executor, campaignId, profile, { isLocking });
   const contact = mergeContacts(storedContact ?? profile, profile);
   const phoneNumbers = contact.phones.map(({ e164 }) => e164);
   const status = await queryRow(executor, STATUS_QUERY, [campaignId, phoneNumbers, storedContact?.id]);
-  return { contact, storedId: storedContact?.id, hasPhone: phoneNumbers.length > 0, ...status };
+  return { contact, storedContact, hasPhone: phoneNumbers.length > 0, ...status };
 }
 
 export async function checkProfile(context, input) {
@@ -57,10 +58,13 @@ function requireAddable({ hasPhone, isDoNotCall, listedIn }, isRepeatAllowed) {
   }
 }
 
-async function saveContact(transaction, campaignId, { contact, storedId }) {
+async function saveContact(transaction, campaignId, { contact, storedContact }) {
   const columns = { ...contact, ...getIndexedColumns(contact), updatedAt: sql`now()` };
-  const statement = storedId
-    ? transaction.update(contacts).set(columns).where(eq(contacts.id, storedId))
+  const statement = storedContact
+    ? transaction
+        .update(contacts)
+        .set({ ...columns, ...getConsentColumns(storedContact.phones, contact.phones) })
+        .where(eq(contacts.id, storedContact.id))
     : transaction.insert(contacts).values({ ...columns, campaignId });
   const [{ id }] = await statement.returning({ id: contacts.id });
   return id;

@@ -1,8 +1,8 @@
 import { format, parseISO } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import { integrations } from '../../db/schema/integrations.js';
+import { formatAmount } from '../../utils/formatAmount.js';
 import { parsePhone } from '../../utils/phoneNumbers.js';
-import { formatAmount } from '../sync/formatAmount.js';
 import { createIntegrationClient } from './credentials.js';
 
 const LOOKUP_TIMEOUT_MS = 2000;

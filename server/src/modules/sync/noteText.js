@@ -1,7 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { format, parseISO } from 'date-fns';
+import { formatAmount } from '../../utils/formatAmount.js';
 import { OUTCOME_LABELS } from './constants.js';
-import { formatAmount } from './formatAmount.js';
 
 /** NGP 8 fails above 7,000 characters. The remainder is for the reference. */
 const MAX_PART_LENGTH = 6900;

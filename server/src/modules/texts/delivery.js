@@ -7,7 +7,7 @@ import { isWithinCallingHours } from '../../utils/timeZones.js';
 import { getContactTimeZones } from '../contacts/phoneTimeZones.js';
 import { getUnavailableReason } from './availability.js';
 import { requiresUnicode } from './composition.js';
-import { OPT_OUT_SOURCES_OF_THREAD, THREADS_WITH_CONTACTS } from './queries.js';
+import { IS_NUMBER_OBSOLETE, OPT_OUT_SOURCES_OF_THREAD, THREADS_WITH_CONTACTS } from './queries.js';
 import { publishThreadChange } from './threads.js';
 
 const MINUTE_MS = 60_000;
@@ -24,7 +24,7 @@ const QUEUED_TEXT_QUERY = `
     message.queued_at as "queuedAt", message.is_automatic as "isAutomatic",
     message.is_outside_hours_confirmed as "isOutsideHoursConfirmed", thread.e164, contact.time_zone as "timeZone",
     campaign.caller_id_e164 as "callerIdE164", campaign.caller_id_verified as "callerIdVerified",
-    ${OPT_OUT_SOURCES_OF_THREAD} as "optOutSources"
+    ${OPT_OUT_SOURCES_OF_THREAD} as "optOutSources", ${IS_NUMBER_OBSOLETE} as "isNumberObsolete"
   from ${THREADS_WITH_CONTACTS}
   join texts message on message.thread_id = thread.id
   join campaigns campaign on campaign.id = thread.campaign_id
@@ -37,6 +37,7 @@ export function enqueueDelivery(executor, textId, delayMs) {
 
 function getFailureReason(adapters, text, now) {
   if (text.optOutSources.length > 0 && !text.isAutomatic) return 'opted_out';
+  if (text.isNumberObsolete) return 'rejected';
   if (getUnavailableReason(adapters, text) || text.campaignE164 !== text.callerIdE164)
     return 'sender_changed';
   return now - text.queuedAt > MAX_QUEUE_TIME_MS ? 'expired' : null;

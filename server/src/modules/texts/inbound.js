@@ -70,7 +70,28 @@ async function queueHelpReply(transaction, { config }, campaign, inboundText) {
   await enqueueDelivery(transaction, reply.id);
 }
 
-/** Returns `{ campaignId, threadId, keyword }`, or null if `to` is no campaign's or the text is already stored. */
+async function applyStop(transaction, context, number, contactIds) {
+  await addStop(transaction, number, contactIds);
+  await createDoNotCallJobs(transaction, context, contactIds);
+}
+
+/**
+ * Applies a STOP to the campaign whose caller ID `to` is now, if that is not the campaign `campaignId` that last
+ * texted from it: the sender may mean either. Returns the ids of the further campaigns that it changed.
+ */
+async function forwardStop(transaction, context, campaignId, { from, to }) {
+  const campaign = await queryRow(
+    transaction,
+    'select id from campaigns where caller_id_e164 = $1 and caller_id_verified and id <> $2',
+    [to, campaignId],
+  );
+  if (!campaign) return [];
+  const contactIds = await lockContactsWithNumber(transaction, campaign.id, from);
+  await applyStop(transaction, context, { campaignId: campaign.id, e164: from }, contactIds);
+  return [campaign.id];
+}
+
+/** Returns `{ campaignIds, threadId, keyword }`, or null if `to` is no campaign's or the text is already stored. */
 async function storeInboundText(transaction, context, { providerId, from, to, body }) {
   const latestThread = await findLatestThread(transaction, { from, to });
   const campaign = await queryRow(
@@ -101,14 +122,14 @@ async function storeInboundText(transaction, context, { providerId, from, to, bo
   await enqueueJob(transaction, 'pushTextReply', { threadId: thread.id });
 
   const keyword = detectKeyword(body);
+  const campaignIds = [campaign.id];
   if (keyword === 'stop') {
-    const stoppedContactIds = contactId ? [contactId, ...contactIds] : [];
-    await addStop(transaction, number, stoppedContactIds);
-    await createDoNotCallJobs(transaction, context, stoppedContactIds);
+    await applyStop(transaction, context, number, contactId ? [contactId, ...contactIds] : []);
+    campaignIds.push(...(await forwardStop(transaction, context, campaign.id, { from, to })));
   }
   if (keyword === 'start') await liftStop(transaction, number);
   if (keyword === 'help') await queueHelpReply(transaction, context, campaign, { ...text, from });
-  return { campaignId: campaign.id, threadId: thread.id, keyword };
+  return { campaignIds, threadId: thread.id, keyword };
 }
 
 /** Stores the text `{ providerId, from, to, body }` once, and applies STOP, START or HELP. The numbers are E.164. */
@@ -118,7 +139,9 @@ export async function receiveText(context, message) {
   );
   if (!stored) return;
   // Other contacts can share the opted-out numbers, so the event names no contact.
-  if (['stop', 'start'].includes(stored.keyword)) publishListChange(context, stored.campaignId);
+  if (['stop', 'start'].includes(stored.keyword)) {
+    for (const campaignId of stored.campaignIds) publishListChange(context, campaignId);
+  }
   await publishThreadChange(context, stored.threadId);
 }
 

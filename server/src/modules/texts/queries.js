@@ -2,8 +2,9 @@ import { z } from '@hono/zod-openapi';
 import { queryRow, queryRows } from '../../db/database.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
+import { formatAmount } from '../../utils/formatAmount.js';
 import { getContactTimeZones } from '../contacts/phoneTimeZones.js';
-import { IS_CONTACT_VISIBLE, selectLastResult } from '../contacts/queries.js';
+import { IS_CONTACT_VISIBLE, matchUsableNumber, selectLastResult } from '../contacts/queries.js';
 import { getUnavailableReason } from './availability.js';
 import { OPT_OUT_FOOTER } from './composition.js';
 
@@ -19,6 +20,10 @@ export const THREADS_WITH_CONTACTS =
 export const OPT_OUT_SOURCES_OF_THREAD = `array(
   select distinct opt_out.source::text from unnest(thread.e164 || contact.phone_numbers) number
   join opt_outs opt_out on opt_out.campaign_id = thread.campaign_id and opt_out.e164 = number)`;
+
+/** The contact no longer has the thread's number, or it is flagged as wrong, and there is no reply to answer. */
+export const IS_NUMBER_OBSOLETE = `(contact.id is not null and not ${matchUsableNumber('thread.e164')}
+  and not exists(select from texts where thread_id = thread.id and direction = 'in'))`;
 
 const UNREAD_COUNT = `(
   select count(*) from texts where thread_id = thread.id and direction = 'in' and sequence > coalesce(
@@ -55,11 +60,6 @@ const THREAD_QUERY = `
   ) call on true
   where thread.id = $3`;
 
-function formatMoney(cents) {
-  const options = { style: 'currency', currency: 'USD', trailingZeroDisplay: 'stripIfInteger' };
-  return cents ? (cents / 100).toLocaleString('en-US', options) : null;
-}
-
 export async function getThread(executor, { principalScopeId, user, role }, threadId) {
   const row = await queryRow(executor, THREAD_QUERY, [principalScopeId, user.id, threadId]);
   if (!row) throw createNotFoundError('thread', threadId);
@@ -70,12 +70,22 @@ export async function getThread(executor, { principalScopeId, user, role }, thre
     optOutFooter: hasSentText ? null : OPT_OUT_FOOTER,
     mergeValues: {
       first_name: thread.contact?.firstName ?? null,
-      ask: formatMoney(askCents),
-      pledge: formatMoney(pledgeCents),
+      ask: askCents ? formatAmount(askCents) : null,
+      pledge: pledgeCents ? formatAmount(pledgeCents) : null,
       principal_name: principalName ?? (role === 'staff' ? null : user.displayName),
       donate_link: donationUrl,
     },
   };
+}
+
+/** Returns the result of `getThread` with `isNumberObsolete`. */
+export async function getSendingThread(executor, context, threadId) {
+  const { isNumberObsolete } = await queryRow(
+    executor,
+    `select ${IS_NUMBER_OBSOLETE} as "isNumberObsolete" from ${THREADS_WITH_CONTACTS} where thread.id = $1`,
+    [threadId],
+  );
+  return { ...(await getThread(executor, context, threadId)), isNumberObsolete };
 }
 
 /** Lists the threads that have a text, latest first. */

@@ -3,39 +3,31 @@ import { eq } from 'drizzle-orm';
 import { isUniqueViolation, runTransaction } from '../../db/database.js';
 import { texts } from '../../db/schema/texts.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
-import { isDestinationAllowed } from '../../utils/destinations.js';
-import { isWithinCallingHours } from '../../utils/timeZones.js';
+import { checkCallingHours, checkDestination } from '../contacts/callingRules.js';
 import { consumeRateLimit } from '../rateLimits/service.js';
 import { getUnavailableReason } from './availability.js';
 import { composeText } from './composition.js';
 import { enqueueDelivery } from './delivery.js';
-import { findText, getThread } from './queries.js';
+import { findText, getSendingThread } from './queries.js';
 import { appendText, lockCallThread, lockThread, publishThreadChange } from './threads.js';
 
 const createTextIdError = (textId) => createFieldError('id', 'invalid', `id ${textId} is already in use`);
 
 /** Returns the `texts` columns that queue a text to `thread` now. Throws a 409 error if a rule forbids it. */
-function requireQueuedColumns({ adapters, campaign, config }, thread, { isOutsideHoursConfirmed }) {
+function requireQueuedColumns(context, thread, { isOutsideHoursConfirmed }) {
+  const { adapters, campaign } = context;
   if (thread.optOutSources.length > 0)
     throw new ApiError(409, 'do_not_call', `thread ${thread.id} is do-not-call`);
   const unavailableReason = getUnavailableReason(adapters, campaign);
   if (unavailableReason)
     throw new ApiError(409, unavailableReason, `campaign ${campaign.id} cannot send texts`);
-  if (!isDestinationAllowed(thread.e164, config.callCountries)) {
-    const message = `e164 must be a non-premium number in ${config.callCountries.join(', ')}`;
-    throw new ApiError(409, 'destination_not_allowed', message, { details: { e164: thread.e164 } });
+  checkDestination(context, thread.e164);
+  if (thread.isNumberObsolete) {
+    const message = `the number of thread ${thread.id} was removed from its contact or is flagged as wrong`;
+    throw new ApiError(409, 'number_obsolete', message, { details: { e164: thread.e164 } });
   }
   const now = adapters.clock.now();
-  if (!isOutsideHoursConfirmed && !isWithinCallingHours(now, thread.timeZones)) {
-    throw new ApiError(
-      409,
-      'outside_calling_hours',
-      'isOutsideHoursConfirmed is required outside 08:00-21:00',
-      {
-        details: { timeZones: thread.timeZones },
-      },
-    );
-  }
+  checkCallingHours(now, thread.timeZones, isOutsideHoursConfirmed);
   return { status: 'queued', queuedAt: now, campaignE164: campaign.callerIdE164, isOutsideHoursConfirmed };
 }
 
@@ -44,7 +36,7 @@ async function insertText(transaction, context, threadId, { id, body, ...input }
   if (storedText?.threadId === threadId && storedText.senderId === context.user.id) return;
   if (storedText) throw createTextIdError(id);
 
-  const thread = await getThread(transaction, context, threadId);
+  const thread = await getSendingThread(transaction, context, threadId);
   const composedBody = composeText(body, thread);
   const columns = requireQueuedColumns(context, thread, input);
   await appendText(transaction, {
@@ -99,7 +91,11 @@ export async function retryText(context, { id: threadId, textId }, input) {
     if (text?.threadId !== threadId) throw createNotFoundError('text', textId);
     if (text.status !== 'failed') return;
 
-    const columns = requireQueuedColumns(context, await getThread(transaction, context, threadId), input);
+    const columns = requireQueuedColumns(
+      context,
+      await getSendingThread(transaction, context, threadId),
+      input,
+    );
     await transaction
       .update(texts)
       .set({ ...columns, failureReason: null, providerId: null, sentAt: null })

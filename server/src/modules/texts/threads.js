@@ -48,7 +48,7 @@ export async function findOrCreateThread(transaction, { campaignId, contactId, e
   return thread;
 }
 
-function selectPhone({ phones }, e164) {
+function selectTextPhone({ phones }, e164) {
   const usablePhones = phones.filter((phone) => !phone.isWrongNumber);
   const phone = e164
     ? phones.find((candidate) => candidate.e164 === e164)
@@ -61,7 +61,7 @@ function selectPhone({ phones }, e164) {
 export async function lockCallThread(transaction, callId, e164) {
   const { campaignId, contactId, contact, isDeleted } = await lockCall(transaction, callId);
   if (isDeleted) throw createNotFoundError('call', callId);
-  const phone = selectPhone(contact, e164);
+  const phone = selectTextPhone(contact, e164);
   const thread = await findOrCreateThread(transaction, { campaignId, contactId, e164: phone.e164 });
   await transaction.update(threads).set({ callId }).where(eq(threads.id, thread.id));
   return thread;

@@ -3,7 +3,7 @@ import { queryRow } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
 import { isWithinCallingHours } from '../../utils/timeZones.js';
 import { getContactTimeZones } from '../contacts/phoneTimeZones.js';
-import { IS_DO_NOT_CALL } from '../contacts/queries.js';
+import { IS_DO_NOT_CALL, matchUsableNumber } from '../contacts/queries.js';
 
 /** A request that comes later than this after the beep is refused: a person may have picked up since. */
 const READY_TIMEOUT_MS = 15_000;
@@ -31,7 +31,7 @@ export async function findRuleRefusal(executor, { contactId, e164, voicemail, no
     executor,
     `select time_zone as "timeZone", ${IS_DO_NOT_CALL} or exists(
          select from opt_outs where campaign_id = contact.campaign_id and e164 = $2) as "isDoNotCall",
-       voicemail_consent_at is not null as "hasConsent"
+       voicemail_consent_at is not null and ${matchUsableNumber('$2')} as "hasConsent"
      from contacts contact where id = $1`,
     [contactId, e164],
   );
@@ -51,7 +51,8 @@ export async function findRuleRefusal(executor, { contactId, e164, voicemail, no
     return createRefusal('identification_unconfirmed', `voicemail ${voicemail.id} is not confirmed`);
   }
 
-  return contact.hasConsent ? null : createRefusal('consent_missing', `contact ${contactId} has no consent`);
+  if (contact.hasConsent) return null;
+  return createRefusal('consent_missing', `contact ${contactId} has no consent for the dialed number`);
 }
 
 /** Checks the fifth condition. Returns null if it holds, or if detection has no result yet. */
