@@ -10,7 +10,7 @@ const webServer = [
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
   },
   {
-    command: `npx expo export --platform web && npx expo serve --port ${new URL(APP_URL).port}`,
+    command: `npx expo export --platform web --clear && npx expo serve --port ${new URL(APP_URL).port}`,
     cwd: 'dev',
     env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: APP_URL,

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useSession } from './useSessions';
+import { useSessionById } from './useSessions';
 import { useEnqueueWrites, useUnsentWrites } from './useWrites';
 
 /**
@@ -7,7 +7,7 @@ import { useEnqueueWrites, useUnsentWrites } from './useWrites';
  * Returns true until the server has answered the start, or has turned out to be unreachable.
  */
 export function useSessionStart(sessionId, { isRequested, hasCall }) {
-  const { data: session } = useSession(sessionId ?? null);
+  const { data: session } = useSessionById(sessionId ?? null);
   const enqueueWrites = useEnqueueWrites();
   const write = useUnsentWrites().find(
     ({ type, payload }) => type === 'startSession' && payload.sessionId === sessionId,

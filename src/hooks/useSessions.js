@@ -26,7 +26,7 @@ export function useOpenSessions() {
 }
 
 /** Returns one session, starting with its entry in the open sessions. null disables the query. */
-export function useSession(sessionId) {
+export function useSessionById(sessionId) {
   const { id: campaignId } = useCampaign();
   const queryClient = useQueryClient();
   const writes = useUnsentWrites();

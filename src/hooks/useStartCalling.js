@@ -6,7 +6,7 @@ import { refreshCampaign, storeSession } from '../api/queryCache';
 import { createSession } from '../api/services/sessionsApi';
 import { useCampaign } from '../contexts/CampaignContext';
 import { showErrorToast } from '../stores/feedbackStore';
-import { formatDate } from '../utils/dates';
+import { formatShortDate } from '../utils/dates';
 
 /**
  * Returns `{ startCalling, isStarting }`. `startCalling(callIds)` puts the calls, and the principal's due
@@ -22,7 +22,7 @@ export function useStartCalling() {
   const { mutate, isPending } = useMutation({
     mutationFn(callIds) {
       sessionIdRef.current ??= randomUUID();
-      const title = `Call time, ${formatDate(new Date(), campaign.timeZone)}`;
+      const title = `Call time, ${formatShortDate(new Date(), campaign.timeZone)}`;
       return createSession(campaign.id, { id: sessionIdRef.current, title, callIds });
     },
     onSuccess(session) {

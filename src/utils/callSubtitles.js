@@ -1,5 +1,5 @@
 import { formatDay, formatDayAndTime, formatLocalTime } from './dates';
-import { describeOutcome, PRIORITY_LABELS } from './labels';
+import { describeOutcome, CALL_PRIORITY_LABELS } from './labels';
 import { getPreferredPhone } from './phones';
 
 function describeLastResult({ lastResult, attempts }, timeZone, now) {
@@ -31,7 +31,7 @@ export function createSubtitleFormatter(now, timeZone) {
     if (call.callbackAt && !resultText)
       return `Call back ${formatDayAndTime(call.callbackAt, timeZone, now)}`;
 
-    const priorityText = call.priority !== 'normal' && `${PRIORITY_LABELS[call.priority]} priority`;
+    const priorityText = call.priority !== 'normal' && `${CALL_PRIORITY_LABELS[call.priority]} priority`;
     const detailText = resultText || priorityText;
     const localTime = getLocalTime(phone);
     if (!localTime) return detailText || phone.label;

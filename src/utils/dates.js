@@ -43,7 +43,7 @@ export function formatZonedTime(date, timeZone) {
 }
 
 /** Returns "Jan 4", with the year if it is not the current one. */
-export function formatDate(date, timeZone, now = new Date()) {
+export function formatShortDate(date, timeZone, now = new Date()) {
   const isCurrentYear = formatInZone(date, 'y', timeZone) === formatInZone(now, 'y', timeZone);
   return formatInZone(date, isCurrentYear ? 'MMM d' : 'MMM d, y', timeZone);
 }
@@ -59,7 +59,7 @@ export function formatDay(date, timeZone, now = new Date()) {
   if (dayOffset in RELATIVE_DAY_NAMES) return RELATIVE_DAY_NAMES[dayOffset];
   return dayOffset > 1 && dayOffset < 7
     ? formatInZone(date, 'EEE', timeZone)
-    : formatDate(date, timeZone, now);
+    : formatShortDate(date, timeZone, now);
 }
 
 /** Returns "Tomorrow, 10:00 AM", with the zone's name where it differs from the phone's. */

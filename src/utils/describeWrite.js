@@ -1,6 +1,6 @@
 import { getZoneName } from './dates';
 import { describeError, describeFieldError } from './errorMessages';
-import { describeOutcome, OUTCOME_DISPLAY, PRIORITY_LABELS } from './labels';
+import { describeOutcome, OUTCOME_DISPLAY, CALL_PRIORITY_LABELS } from './labels';
 import { formatMoney } from './money';
 import { formatPhone } from './phones';
 
@@ -28,7 +28,7 @@ const FIELD_LABELS = {
 const VALUE_FORMATTERS = {
   askCents: formatMoney,
   phones: (phones) => phones.map((phone) => formatPhone(phone)).join(', '),
-  priority: (priority) => PRIORITY_LABELS[priority],
+  priority: (priority) => CALL_PRIORITY_LABELS[priority],
   timeZone: getZoneName,
 };
 

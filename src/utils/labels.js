@@ -3,9 +3,12 @@ import { pluralize } from './numbers';
 
 export const ROLE_LABELS = { owner: 'Owner', principal: 'Principal', staff: 'Staff' };
 
-export const PRIORITY_LABELS = { high: 'High', normal: 'Normal', low: 'Low' };
+export const CALL_PRIORITY_LABELS = { high: 'High', normal: 'Normal', low: 'Low' };
 
-export const PRIORITY_OPTIONS = Object.entries(PRIORITY_LABELS).map(([value, label]) => ({ value, label }));
+export const PRIORITY_OPTIONS = Object.entries(CALL_PRIORITY_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 // Each of the following values can be spread into a `Badge` or an `IconBox`.
 

@@ -12,7 +12,7 @@ export function joinNames(names) {
 }
 
 /** Returns the initials of the first and the last word of `name`. */
-export function getInitials(name) {
+export function getNameInitials(name) {
   const [firstWord, ...otherWords] = name.trim().split(/\s+/);
   return [firstWord, otherWords.at(-1) ?? '']
     .map((word) => [...word][0] ?? '')

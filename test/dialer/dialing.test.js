@@ -131,6 +131,20 @@ it('dials the next number after a failed call', async () => {
   expect(api.getRequests('dialCall').map(({ body }) => body.e164)).toEqual(['+13125550142', '+13125550178']);
 });
 
+it('disables Try again when the contact opts out after a failed call', async () => {
+  const { api, pressButton, updateAttempt } = await openDialer();
+  await pressButton('Call');
+  await updateAttempt(getEndedFields('error', 'failed'));
+
+  api.records.calls[0].contact.doNotCall = true;
+  await act(async () =>
+    api.emitEvent({ type: 'contact.changed', contactId: api.records.calls[0].contactId }),
+  );
+  await waitForStep();
+
+  expect(getButton('Try again')).toBeDisabled();
+});
+
 describe('with an unverified caller ID', () => {
   const createUnverifiedApi = (role = 'principal') =>
     createSessionApi({ role, campaigns: [buildCampaign({ role, callerIdVerified: false })] });

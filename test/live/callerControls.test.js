@@ -160,6 +160,18 @@ describe('a dropped call', () => {
     expect(getNotes()).toHaveDisplayValue('Leaning yes');
   });
 
+  it('asks before a redial discards an entered pledge', async () => {
+    const { api, updateAttempt, selectOption, pressButton } = await openConnectedCall();
+    await updateAttempt(getEndedFields('dropped'));
+    await selectOption('Pledged');
+
+    await pressButton('Redial');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Pledge amount')).toBeOnTheScreen();
+    expect(api.getRequests('dialCall')).toHaveLength(1);
+  });
+
   it('is recognized from lost audio', async () => {
     const { adapters } = await openConnectedCall();
 

@@ -58,6 +58,31 @@ describe('the drop sheet', () => {
     expect(screen.getByText(/^Hi Miriam, this is/)).toBeOnTheScreen();
   });
 
+  async function confirmConsent() {
+    const app = await openSheet({ contact: {} });
+    const { contact } = app.api.records.calls[0];
+    app.api.respondWith('setVoicemailConsent', () => Object.assign(contact, { hasVoicemailConsent: true }));
+    app.api.delay('setVoicemailConsent', 400);
+    await app.user.press(screen.getByRole('checkbox'));
+    await app.user.press(getButton('Drop this voicemail'));
+    return app;
+  }
+
+  it('drops once the consent is saved', async () => {
+    const { api } = await confirmConsent();
+    await waitForStep();
+    await waitForStep();
+    expect(api.getRequests('requestVoicemailDrop')).toHaveLength(1);
+  });
+
+  it('does not drop if it is closed while the consent is being saved', async () => {
+    const { api, pressButton } = await confirmConsent();
+    await pressButton('Close');
+    await waitForStep();
+    expect(api.getRequests('setVoicemailConsent')).toHaveLength(1);
+    expect(api.getRequests('requestVoicemailDrop')).toEqual([]);
+  });
+
   it('does not drop a recording whose identification is unconfirmed', async () => {
     await openSheet({ voicemails: [buildVoicemail({ isIdentificationConfirmed: false })] });
     expect(getButton('Drop this voicemail')).toBeDisabled();

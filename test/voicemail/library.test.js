@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeAudioRecorder } from '../../dev/audioRecorder.fake';
-import { buildVoicemail } from '../../dev/records.fake';
+import { buildSession, buildVoicemail } from '../../dev/records.fake';
 import { advanceTime, createApi, openSidebarItem, renderApp } from '../support/renderApp';
 
 const getButton = (name) => screen.getByRole('button', { name });
@@ -78,6 +78,16 @@ describe('recording', () => {
     await startRecording();
     await advanceTime(5000);
     expect(screen.getByText('55 seconds left')).toBeOnTheScreen();
+  });
+
+  it('frees the microphone when a tapped notification opens another page', async () => {
+    const { api, adapters } = await startRecording();
+    const session = buildSession();
+    api.records.sessions.push(session);
+    const data = { campaignId: api.records.campaigns[0].id, sessionId: session.id };
+    await act(async () => adapters.pushService.openNotification({ id: 'reminder', data }));
+    await advanceTime(10);
+    expect(adapters.audioRecorder.state.isRecording).toBe(false);
   });
 
   it('stops by itself at the limit', async () => {

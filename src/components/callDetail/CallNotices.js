@@ -1,12 +1,12 @@
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useCallActions } from '../../hooks/useCallActions';
 import { useOpenCallThread } from '../../hooks/useOpenCallThread';
-import { formatDate, formatDayAndTime, fromCalendarDate } from '../../utils/dates';
+import { formatShortDate, formatDayAndTime, fromCalendarDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { Notice } from '../common/Notice';
 
 function describePledge({ amountCents, dueDate }, timeZone) {
-  const dueText = formatDate(fromCalendarDate(dueDate, timeZone), timeZone);
+  const dueText = formatShortDate(fromCalendarDate(dueDate, timeZone), timeZone);
   return `Pledged ${formatMoney(amountCents)}, expected ${dueText}.`;
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useSessionActions } from '../../hooks/useSessionActions';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 import { ActionSheet } from '../common/ActionSheet';
 import { IconButton } from '../common/IconButton';
 
@@ -11,7 +11,7 @@ export function SessionMenu({ sessionId, title, hasCalls, onSelectCalls }) {
   const navigation = useNavigation();
   const isPrincipal = useCampaign().role === 'principal';
   const [isOpen, setIsOpen] = useState(false);
-  const { data: session } = useSession(sessionId);
+  const { data: session } = useSessionById(sessionId);
   const sessionActions = useSessionActions(session);
   const canAddCalls = session?.status !== 'cancelled';
   const linkTo = (routeName) => () => navigation.navigate(routeName, { sessionId });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useLayoutStyles } from '../../styles/layoutStyles';
-import { getInitials } from '../../utils/names';
+import { getNameInitials } from '../../utils/names';
 import { AppText } from './AppText';
 
 export function Avatar({ name, tone = 'accent', size = 40 }) {
@@ -16,7 +16,7 @@ export function Avatar({ name, tone = 'accent', size = 40 }) {
   return (
     <View aria-hidden style={[styles.centeredBox, circleStyle]}>
       <AppText color={tone} allowFontScaling={false} style={{ fontSize: size * 0.36, fontWeight: '700' }}>
-        {getInitials(name)}
+        {getNameInitials(name)}
       </AppText>
     </View>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useCampaign } from '../../contexts/CampaignContext';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 import { formatDayAndTime } from '../../utils/dates';
 import { getFieldRules } from '../../utils/forms';
 import { PRIORITY_OPTIONS } from '../../utils/labels';
@@ -22,7 +22,7 @@ function SessionField({ control }) {
   const { timeZone } = useCampaign();
   const [isPicking, setIsPicking] = useState(false);
   const { field } = useController({ control, name: 'sessionId' });
-  const { data: session } = useSession(field.value);
+  const { data: session } = useSessionById(field.value);
 
   function openPicker() {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useDialerStyles } from '../../styles/dialerStyles';
-import { formatDate, formatDay, formatDayAndTime, fromCalendarDate } from '../../utils/dates';
+import { formatShortDate, formatDay, formatDayAndTime, fromCalendarDate } from '../../utils/dates';
 import { OUTCOME_DISPLAY } from '../../utils/labels';
 import { formatMoney } from '../../utils/money';
 import { AppText } from '../common/AppText';
@@ -45,7 +45,7 @@ function AskCard({ askCents, historyLines }) {
 }
 
 function OpenPledgeNotice({ openPledge: { amountCents, balanceCents, dueDate }, timeZone }) {
-  const dueText = formatDate(fromCalendarDate(dueDate, timeZone), timeZone);
+  const dueText = formatShortDate(fromCalendarDate(dueDate, timeZone), timeZone);
   return (
     <Notice
       tone="warning"

@@ -39,6 +39,14 @@ export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, 
   });
 
   async function redial() {
+    const options = {
+      icon: 'call',
+      title: 'Redial without saving?',
+      message: "Your notes carry over. The result you entered doesn't.",
+      confirmLabel: 'Redial anyway',
+      cancelLabel: 'Keep editing',
+    };
+    if (form.isEdited && !(await requestConfirmation(options))) return;
     const notes = sharedNotes.getText(attemptId);
     if (await onDiscard(e164)) await onDial(call, selectPhone(call.contact, e164), notes);
   }

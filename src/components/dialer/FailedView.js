@@ -13,6 +13,7 @@ import { Page } from '../common/Page';
 import { CallBriefing } from './CallBriefing';
 import { CallStatus } from './CallStatus';
 import { ContactHeading } from './ContactHeading';
+import { DoNotCallNotice } from './DoNotCallNotice';
 import { TapGuard } from './TapGuard';
 
 const FAILURE_MESSAGES = {
@@ -27,7 +28,7 @@ export function FailedView({ activeCall, call, title, onDial, onDiscard }) {
   const styles = useDialerStyles();
   const { country } = useCampaign();
   const { acknowledgeFailure } = useCallController();
-  const isOnline = useIsOnline();
+  const canRedial = useIsOnline() && !call.contact.doNotCall;
   const phone = selectPhone(call.contact, activeCall.e164);
   const nextPhone = getNextPhone(call.contact, phone.e164);
   const code = activeCall.errorCode ?? activeCall.endReason;
@@ -45,7 +46,7 @@ export function FailedView({ activeCall, call, title, onDial, onDiscard }) {
           label={`Try ${nextPhone.label} · ${formatPhone(nextPhone, country)}`}
           variant="secondary"
           isCompact
-          isDisabled={!isOnline}
+          isDisabled={!canRedial}
           onPress={() => redial(nextPhone)}
         />
       )}
@@ -60,7 +61,7 @@ export function FailedView({ activeCall, call, title, onDial, onDiscard }) {
           label="Try again"
           icon="call"
           variant="call"
-          isDisabled={!isOnline}
+          isDisabled={!canRedial}
           onPress={() => redial(phone)}
           style={styles.mainAction}
         />
@@ -72,6 +73,7 @@ export function FailedView({ activeCall, call, title, onDial, onDiscard }) {
       <ContactHeading contact={call.contact} details={[phone.label, formatPhone(phone, country)]}>
         <CallStatus activeCall={activeCall} />
       </ContactHeading>
+      {call.contact.doNotCall && <DoNotCallNotice contact={call.contact} />}
       <Notice tone="danger" message={FAILURE_MESSAGES[code] ?? describeError({ code })} />
       <CallBriefing call={call} />
     </Page>

@@ -11,11 +11,11 @@ import { formatPhone } from '../../utils/phones';
 import { LineNotice } from '../callSettings/LineNotice';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { CallBriefing } from './CallBriefing';
 import { ChannelButton } from './ChannelButton';
 import { ContactHeading } from './ContactHeading';
+import { DoNotCallNotice } from './DoNotCallNotice';
 import { LocalTime } from './LocalTime';
 import { OwnNumberNotice } from './OwnNumberNotice';
 import { PhoneChoice } from './PhoneChoice';
@@ -90,14 +90,7 @@ export function ReadyView({ call, title, initialE164, dialing, onSkip, onEndSess
       <ContactHeading contact={contact} details={[contact.occupation, contact.employer]}>
         <LocalTime timeZones={phone.timeZones} />
       </ContactHeading>
-      {isDoNotCall && (
-        <Notice
-          tone="danger"
-          icon="ban"
-          title="Do not call"
-          message={`${contact.firstName} is on the campaign's do-not-call list.`}
-        />
-      )}
+      {isDoNotCall && <DoNotCallNotice contact={contact} />}
       {refusal && !isDoNotCall && (
         <RefusalNotice refusal={refusal} contact={call.contact} onEndOtherCall={dialing.endOtherCall} />
       )}

@@ -1,5 +1,5 @@
 import { useCampaign } from '../../contexts/CampaignContext';
-import { formatDate } from '../../utils/dates';
+import { formatShortDate } from '../../utils/dates';
 import { IconBox } from '../common/IconBox';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
@@ -8,8 +8,8 @@ export function PairedBrowserRow({ browser, onRevoke }) {
   const { timeZone } = useCampaign();
   const { name, userName, pairedAt, lastAddedAt } = browser;
   const activityText = lastAddedAt
-    ? `Last added a call ${formatDate(lastAddedAt, timeZone)}`
-    : `Paired ${formatDate(pairedAt, timeZone)}`;
+    ? `Last added a call ${formatShortDate(lastAddedAt, timeZone)}`
+    : `Paired ${formatShortDate(pairedAt, timeZone)}`;
   return (
     <ListRow
       title={name}

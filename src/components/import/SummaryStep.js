@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 import { useStartCalling } from '../../hooks/useStartCalling';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { formatCount, pluralize } from '../../utils/numbers';
@@ -63,7 +63,7 @@ export function SummaryStep({ file, batch }) {
   const { sessionId, callIds, rowsOk, skippedCount } = batch;
   const layoutStyles = useLayoutStyles();
   const user = useCurrentUser();
-  const { data: session } = useSession(sessionId);
+  const { data: session } = useSessionById(sessionId);
   const footer = sessionId ? (
     <SessionActions
       sessionId={sessionId}

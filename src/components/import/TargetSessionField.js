@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useCampaign } from '../../contexts/CampaignContext';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 import { formatDayAndTime } from '../../utils/dates';
 import { Icon } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
@@ -13,7 +13,7 @@ const NO_SESSION_TEXTS = { title: 'No session', subtitle: 'Call them right away,
 /** Edits `sessionId`, the session that receives the imported calls, or null. */
 export function TargetSessionField({ sessionId, onChange }) {
   const { timeZone } = useCampaign();
-  const { data: session } = useSession(sessionId);
+  const { data: session } = useSessionById(sessionId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sessionTexts = {
     title: session?.title ?? 'Selected session',

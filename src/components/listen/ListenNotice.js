@@ -1,12 +1,12 @@
 import { useListenController } from '../../contexts/ListenControllerContext';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 import { useIsOnline } from '../../stores/connectionStore';
 import { describeOutcome } from '../../utils/labels';
 import { describeListenStatus, getCallerFirstName } from '../../utils/listening';
 import { Notice } from '../common/Notice';
 
 function EndedNotice({ listening: { attempt, isFollowing } }) {
-  const { data: session } = useSession(attempt.sessionId);
+  const { data: session } = useSessionById(attempt.sessionId);
   const resultText = attempt.outcome ? `Saved as ${describeOutcome(attempt)}.` : 'No result is saved yet.';
   const message = `${resultText} You can keep adding to the notes.`;
   if (session?.status === 'done')

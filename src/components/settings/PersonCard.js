@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { useSettingsStyles } from '../../styles/settingsStyles';
-import { getInitials } from '../../utils/names';
+import { getNameInitials } from '../../utils/names';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 
@@ -15,7 +15,7 @@ export function PersonCard({ person: { displayName, email }, caption }) {
     <GradientCard style={styles.personCard}>
       <View aria-hidden style={styles.personInitials}>
         <AppText variant="metric" color="onLight" allowFontScaling={false}>
-          {getInitials(displayName)}
+          {getNameInitials(displayName)}
         </AppText>
       </View>
       <View style={layoutStyles.fill}>

@@ -11,7 +11,7 @@ import { useUnsentWrites } from '../../hooks/useWrites';
 import { useSidebarStyles } from '../../styles/sidebarStyles';
 import { SPACING } from '../../styles/theme';
 import { ROLE_LABELS } from '../../utils/labels';
-import { getInitials } from '../../utils/names';
+import { getNameInitials } from '../../utils/names';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -23,7 +23,7 @@ function CampaignButton({ campaign, onPress }) {
     <Touchable aria-label={`Switch campaign, now ${campaign.name}`} onPress={onPress} style={styles.campaign}>
       <View style={styles.campaignBadge}>
         <AppText variant="section" color="sidebar" allowFontScaling={false}>
-          {getInitials(campaign.name)}
+          {getNameInitials(campaign.name)}
         </AppText>
       </View>
       <View style={styles.fill}>

@@ -32,15 +32,19 @@ export function DropForm({ contact, phone, voicemails, onDrop, onDropped }) {
     voicemails[0];
   const hasConsent = contact.hasVoicemailConsent || isConsentChecked;
 
-  const { mutate, error, isPending } = useMutation({
-    async mutationFn() {
-      if (!contact.hasVoicemailConsent)
-        storeContact(queryClient, await setVoicemailConsent(contact.id, true));
-      await onDrop(voicemail.id);
-    },
-    onSuccess: onDropped,
+  const consentMutation = useMutation({
+    mutationFn: () => setVoicemailConsent(contact.id, true),
+    onSuccess: (savedContact) => storeContact(queryClient, savedContact),
   });
+  const dropMutation = useMutation({ mutationFn: async () => onDrop(voicemail.id), onSuccess: onDropped });
+  const error = dropMutation.error ?? consentMutation.error;
   const refusal = voicemail.isIdentificationConfirmed ? error : { code: 'identification_unconfirmed' };
+
+  function requestDrop() {
+    if (contact.hasVoicemailConsent) dropMutation.mutate();
+    // A callback of `mutate` is skipped after unmounting, so closing the sheet meanwhile dials nobody.
+    else consentMutation.mutate(undefined, { onSuccess: () => dropMutation.mutate() });
+  }
 
   return (
     <>
@@ -71,9 +75,9 @@ export function DropForm({ contact, phone, voicemails, onDrop, onDropped }) {
       <Button
         label="Drop this voicemail"
         icon="recording"
-        isLoading={isPending}
+        isLoading={consentMutation.isPending || dropMutation.isPending}
         isDisabled={!hasConsent || !voicemail.isIdentificationConfirmed}
-        onPress={mutate}
+        onPress={requestDrop}
       />
       <FooterNote
         text={`It plays only after a machine's beep. If ${contact.firstName} picks up, you're on the call.`}

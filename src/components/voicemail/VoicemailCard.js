@@ -6,7 +6,7 @@ import { useVoicemailActions } from '../../hooks/useVoicemails';
 import { useIsOnline } from '../../stores/connectionStore';
 import { requestConfirmation, showErrorToast, showToast } from '../../stores/feedbackStore';
 import { useVoicemailStyles } from '../../styles/voicemailStyles';
-import { formatDate } from '../../utils/dates';
+import { formatShortDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 import { ActionSheet } from '../common/ActionSheet';
 import { Badge } from '../common/Badge';
@@ -55,7 +55,7 @@ export function VoicemailCard({ voicemail, playback }) {
       <PlayerCard
         recording={voicemail}
         title={name}
-        details={[creatorName && getFirstName(creatorName), formatDate(createdAt, timeZone)]}
+        details={[creatorName && getFirstName(creatorName), formatShortDate(createdAt, timeZone)]}
         playback={playback}
         isDisabled={!isOnline}
         trailing={

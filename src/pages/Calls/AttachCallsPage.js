@@ -8,14 +8,14 @@ import { QueryView } from '../../components/common/QueryView';
 import { useCallFilter } from '../../hooks/useCallFilter';
 import { useSessionCalls } from '../../hooks/useCalls';
 import { useCallSelection } from '../../hooks/useCallSelection';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 
 const NO_CALLS = [];
 
 /** Adds unassigned calls to a session. Route parameters: `{ sessionId }`. */
 export function AttachCallsPage({ navigation, route }) {
   const { sessionId } = route.params;
-  const { data: session } = useSession(sessionId);
+  const { data: session } = useSessionById(sessionId);
   const callsQuery = useSessionCalls(NO_SESSION_ID);
   const calls = callsQuery.data ?? NO_CALLS;
   const filter = useCallFilter(calls);

@@ -12,7 +12,7 @@ import { useCallFilter } from '../../hooks/useCallFilter';
 import { useCallOrder } from '../../hooks/useCallOrder';
 import { useSessionCalls } from '../../hooks/useCalls';
 import { useCallSelection } from '../../hooks/useCallSelection';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 import { describeSessionTime } from '../../utils/sessions';
 
 const NO_CALLS = [];
@@ -21,7 +21,7 @@ const NO_CALLS = [];
 export function CallListPage({ navigation, route }) {
   const { sessionId } = route.params;
   const { timeZone } = useCampaign();
-  const { data: session, error: sessionError } = useSession(sessionId);
+  const { data: session, error: sessionError } = useSessionById(sessionId);
   const callsQuery = useSessionCalls(sessionId);
   const { orderedCalls: calls, moveCallTo } = useCallOrder(callsQuery.data ?? NO_CALLS);
   const filter = useCallFilter(calls);

@@ -7,7 +7,7 @@ import { SessionSummaryActions } from '../../components/sessions/SessionSummaryA
 import { SessionTotals } from '../../components/sessions/SessionTotals';
 import { useCampaign } from '../../contexts/CampaignContext';
 import { useSessionCalls } from '../../hooks/useCalls';
-import { useSession } from '../../hooks/useSessions';
+import { useSessionById } from '../../hooks/useSessions';
 import { useUnsentWrites } from '../../hooks/useWrites';
 import { formatDayAndTime } from '../../utils/dates';
 import { isSessionOpen } from '../../utils/sessions';
@@ -18,7 +18,7 @@ export function SessionSummaryPage({ navigation, route }) {
   const { sessionId } = route.params;
   const { timeZone } = useCampaign();
   const writes = useUnsentWrites();
-  const sessionQuery = useSession(sessionId);
+  const sessionQuery = useSessionById(sessionId);
   const callsQuery = useSessionCalls(sessionId);
 
   const session = sessionQuery.data;
