@@ -112,6 +112,14 @@ describe('the same phone with a different name', () => {
     ]);
   });
 
+  it('clears the consent when a row adds a number', async () => {
+    await importRow(staff, { 'Voicemail Consent': 'yes' });
+
+    const { contact } = await importRow(staff, { 'Work Phone': '312-555-0199' });
+
+    expect(contact).toMatchObject({ phones: [{}, {}], hasVoicemailConsent: false });
+  });
+
   it('keeps the former name when a later import replaces the giving history', async () => {
     await importFile(staff, HOUSEHOLD_LINES);
 

@@ -73,6 +73,9 @@ export function applyRow(draft, parsedRow, nameKey) {
   const addedPhones = values.phones.map((phone) => ({ ...phone, isWrongNumber: false }));
   const phones = mergePhones(contact.phones, addedPhones);
   if (phones.length > LIMITS.maxPhoneCount) parsedRow.warnings.push(createIssue('too_many_phones', 'phone'));
+  // A stored consent was given for the stored numbers, so it does not extend to a new one.
+  const hasNewNumber = addedPhones.some(({ e164 }) => contact.phones.every((phone) => phone.e164 !== e164));
+  if (draft.storedContact && hasNewNumber) draft.consentByNameKey?.delete(nameKey);
   contact.phones = phones.slice(0, LIMITS.maxPhoneCount);
 
   const isNewSystem = ({ system }) => contact.externalRefs.every((ref) => ref.system !== system);
