@@ -106,6 +106,15 @@ describe('Ring my phone', () => {
     expect(api.getRequests('hangUpAttempt')).toEqual([]);
   });
 
+  it('warns that an offline End leaves the contact connected', async () => {
+    const { setOnline, pressButton } = await openPhoneCall();
+    await setOnline(false);
+
+    await pressButton('End call');
+
+    expect(screen.getByText('Miriam may still hear you')).toBeOnTheScreen();
+  });
+
   it('hangs up the line that stays open between calls', async () => {
     const { api, pressButton } = await openDialerWithChannel(/Ring my phone/);
     api.records.line.isOpen = true;

@@ -11,6 +11,7 @@ import { canTryNextPhone } from '../../utils/resultForm';
 import { buildActiveCallTarget } from '../../utils/resultTargets';
 import { ResultForm } from '../result/ResultForm';
 import { DroppedNotice } from './DroppedNotice';
+import { PendingHangUpNotice } from './PendingHangUpNotice';
 
 function describeNextCall(call) {
   if (!call) return 'Next: session summary';
@@ -60,7 +61,12 @@ export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, 
     <ResultForm
       form={form}
       title="How did it go?"
-      notice={<DroppedNotice activeCall={activeCall} onRedial={redial} />}
+      notice={
+        <>
+          <PendingHangUpNotice activeCall={activeCall} />
+          <DroppedNotice activeCall={activeCall} onRedial={redial} />
+        </>
+      }
       caption={isInSession && describeNextCall(nextCall)}
       saveAction={{
         label: isInSession ? 'Save & next' : 'Save',
