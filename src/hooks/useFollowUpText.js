@@ -8,7 +8,7 @@ import { getFollowUpBody } from '../utils/texts';
 import { useContactCalls } from './useCalls';
 import { useMembers } from './useCampaigns';
 import { useCurrentUser } from './useCurrentUser';
-import { useTextingBlockedReason } from './useTexts';
+import { useTextingBlockedReason, useTextingStatus } from './useTexts';
 import { useTextTemplates } from './useTextTemplates';
 import { confirmTextOutsideHours } from './useThreadActions';
 
@@ -36,7 +36,8 @@ function useMergeValues(call, { askCents }, { outcome, amountText }) {
 export function useFollowUpText(target, values) {
   const { data: calls } = useContactCalls(target.contactId);
   const { data: templates = [] } = useTextTemplates();
-  const blockedReason = useTextingBlockedReason();
+  const textingBlockedReason = useTextingBlockedReason();
+  const { unavailableMessage } = useTextingStatus();
   const [choice, setChoice] = useState(null);
 
   const { attemptId, contactId, resultFields } = target;
@@ -46,9 +47,12 @@ export function useFollowUpText(target, values) {
 
   const { contact } = call;
   const phone = contact.phones.find(({ e164 }) => e164 === resultFields.e164) ?? getPreferredPhone(contact);
-  if (!phone) return null;
+  if (!phone || phone.isWrongNumber) return null;
   // Switching it on applies to the text that was previewed, not to that of another outcome.
-  const isOn = !blockedReason && choice?.attemptId === attemptId && choice.outcome === values.outcome;
+  const isChosen = choice?.attemptId === attemptId && choice.outcome === values.outcome;
+  // A chosen text survives a loss of connection, and waits in the write queue.
+  const blockedReason = isChosen ? unavailableMessage : textingBlockedReason;
+  const isOn = isChosen && !blockedReason;
 
   async function setIsOn(value) {
     if (!value) return setChoice(null);

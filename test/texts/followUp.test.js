@@ -25,6 +25,24 @@ it('sends the previewed text with Save & next', async () => {
   expect(getBodies(api, 'sendCallText')).toMatchObject([{ body: 'Miriam, thanks for $3,500!' }]);
 });
 
+it('sends a text that was switched on before the connection was lost', async () => {
+  const { api, pressButton, setOnline, turnOnSwitch } = await openResult('Pledged', createApi());
+  turnOnSwitch(SWITCH_LABEL);
+  await setOnline(false);
+  await pressButton('Save & next');
+
+  await setOnline(true);
+  await waitForStep();
+
+  expect(getBodies(api, 'sendCallText')).toMatchObject([{ body: 'Miriam, thanks for $3,500!' }]);
+});
+
+it('offers no text to a number that is marked as wrong', async () => {
+  await openResult('No answer', createApi({ call: { contact: { phones: [{ isWrongNumber: true }] } } }));
+
+  expect(screen.queryByLabelText(SWITCH_LABEL)).toBeNull();
+});
+
 it('switches off when the outcome changes', async () => {
   const { api, pressButton, selectOption, turnOnSwitch } = await openResult('Pledged', createApi());
 
