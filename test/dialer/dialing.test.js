@@ -138,7 +138,7 @@ it('disables Try again when the contact opts out after a failed call', async () 
 
   api.records.calls[0].contact.doNotCall = true;
   await act(async () =>
-    api.emitEvent({ type: 'contact.changed', contactId: api.records.calls[0].contactId }),
+    api.emitEvent({ type: 'calls.changed', contactIds: [api.records.calls[0].contactId] }),
   );
   await waitForStep();
 
