@@ -5,8 +5,6 @@ const STEP_NUMBER_SIZE = 24;
 
 export const useIntegrationStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.xs },
-  figure: { flexGrow: 1 },
   job: { padding: SPACING.md, gap: SPACING.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   jobActions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -40,6 +40,8 @@ export const useLayoutStyles = createThemedStyles(({ colors, gradientShadow }) =
   clipped: { overflow: 'hidden' },
   gradientCardShadow: { borderRadius: RADIUS.gradientCard, boxShadow: gradientShadow },
   gradientCard: { borderRadius: RADIUS.gradientCard, padding: SPACING.xl, gap: SPACING.sm },
+  figureRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.xs },
+  figure: { flexGrow: 1 },
   metricRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   // The narrower right padding keeps three cards on a line at 320 points.
   metricCard: {

@@ -2,8 +2,6 @@ import { createThemedStyles } from './createThemedStyles';
 import { SPACING } from './theme';
 
 export const useTeamStyles = createThemedStyles(({ colors }) => ({
-  roleCounts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  roleCount: { flexGrow: 1 },
   personDetails: { flex: 1, gap: 2 },
   personTitle: {
     flexDirection: 'row',

@@ -172,6 +172,18 @@ describe('a dropped call', () => {
     expect(api.getRequests('dialCall')).toHaveLength(1);
   });
 
+  it('offers no redial once the contact has opted out', async () => {
+    const { api, updateAttempt } = await openConnectedCall();
+    await updateAttempt(getEndedFields('dropped'));
+    const [call] = api.records.calls;
+
+    call.contact.doNotCall = true;
+    await act(async () => api.emitEvent({ type: 'calls.changed', contactIds: [call.contactId] }));
+    await waitForStep();
+
+    expect(screen.queryByRole('button', { name: 'Redial' })).toBeNull();
+  });
+
   it('is recognized from lost audio', async () => {
     const { adapters } = await openConnectedCall();
 

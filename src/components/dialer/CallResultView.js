@@ -20,7 +20,15 @@ function describeNextCall(call) {
 }
 
 /** The Result of the active call. It is rendered within the Dialer, so that saving needs no navigation. */
-export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, onDial, onDiscard }) {
+export function CallResultView({
+  activeCall,
+  isDoNotCall,
+  isInSession,
+  nextCall,
+  onKeepCall,
+  onDial,
+  onDiscard,
+}) {
   const { attemptId, call, channel, e164 } = activeCall;
   const { country } = useCampaign();
   const { closeAttempt, sharedNotes } = useCallController();
@@ -64,7 +72,7 @@ export function CallResultView({ activeCall, isInSession, nextCall, onKeepCall, 
       notice={
         <>
           <PendingHangUpNotice activeCall={activeCall} />
-          <DroppedNotice activeCall={activeCall} onRedial={redial} />
+          <DroppedNotice activeCall={activeCall} isDoNotCall={isDoNotCall} onRedial={redial} />
         </>
       }
       caption={isInSession && describeNextCall(nextCall)}

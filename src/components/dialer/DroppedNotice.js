@@ -3,9 +3,9 @@ import { isDropped } from '../../utils/activeCall';
 import { Notice } from '../common/Notice';
 
 /** Offers to call again if `activeCall` ended because the user's connection was lost. */
-export function DroppedNotice({ activeCall, onRedial }) {
+export function DroppedNotice({ activeCall, isDoNotCall, onRedial }) {
   const isOnline = useIsOnline();
-  if (!isDropped(activeCall, isOnline)) return null;
+  if (isDoNotCall || !isDropped(activeCall, isOnline)) return null;
 
   const hasMissedRing = activeCall.channel === 'phone' && !activeCall.connectedAt;
   const cause = hasMissedRing

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-import { useIntegrationStyles } from '../../styles/integrationStyles';
-import { formatCount, pluralize } from '../../utils/numbers';
+import { pluralize } from '../../utils/numbers';
 import { AppText } from '../common/AppText';
+import { FigureRow } from '../common/FigureRow';
 import { GradientCard } from '../common/GradientCard';
 
 function getHeadline({ hasInvalidKey, errorCount, pendingCount, awaitingExportCount }) {
@@ -12,7 +11,6 @@ function getHeadline({ hasInvalidKey, errorCount, pendingCount, awaitingExportCo
 }
 
 export function SyncSummaryCard({ integrations }) {
-  const styles = useIntegrationStyles();
   if (integrations.length === 0) {
     return (
       <GradientCard>
@@ -37,11 +35,11 @@ export function SyncSummaryCard({ integrations }) {
     pendingCount: sumCounts('pendingCount'),
     awaitingExportCount: sumCounts('awaitingExportCount'),
   };
-  const figures = {
-    'Not sent': totals.errorCount,
-    'On the way': totals.pendingCount,
-    'To export': totals.awaitingExportCount,
-  };
+  const figures = [
+    { count: totals.errorCount, label: 'Not sent' },
+    { count: totals.pendingCount, label: 'On the way' },
+    { count: totals.awaitingExportCount, label: 'To export' },
+  ];
   return (
     <GradientCard>
       <AppText variant="overline" color="onPrimary">
@@ -50,18 +48,7 @@ export function SyncSummaryCard({ integrations }) {
       <AppText variant="metric" color="onPrimary">
         {getHeadline(totals)}
       </AppText>
-      <View style={styles.figures}>
-        {Object.entries(figures).map(([label, count]) => (
-          <View key={label} accessible style={styles.figure}>
-            <AppText variant="amount" color="onPrimary">
-              {formatCount(count)}
-            </AppText>
-            <AppText variant="secondary" color="onPrimary">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <FigureRow figures={figures} />
     </GradientCard>
   );
 }

@@ -62,7 +62,7 @@ export function DialerPage({ navigation, route }) {
     if (!call)
       return (
         <Page title="Call time">
-          <QueryView query={{ error: query.error, refetch: query.refetch ?? pass.refetchCalls }} />
+          <QueryView query={{ error: query.error }} />
         </Page>
       );
     if (activeCall?.phase === 'failed')
@@ -88,6 +88,7 @@ export function DialerPage({ navigation, route }) {
     <CallResultView
       key={activeCall.attemptId}
       activeCall={activeCall}
+      isDoNotCall={call.contact.doNotCall}
       isInSession={Boolean(sessionId)}
       nextCall={nextCall}
       onKeepCall={keepCall}
