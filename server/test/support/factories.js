@@ -12,7 +12,7 @@ let phoneCount = 0;
 /** Returns a distinct number in area code 312 (Central time). */
 export function generatePhoneNumber() {
   phoneCount += 1;
-  return `+1312555${String(phoneCount).padStart(4, '0')}`;
+  return `+1312${5_550_000 + phoneCount}`;
 }
 
 /** Returns the body of `response`. Throws if the request that arranges a test has failed. */
